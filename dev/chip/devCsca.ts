@@ -1,0 +1,29 @@
+import { base64 } from '@scure/base';
+
+import type { CscaSet } from '@/chip/cscaSet';
+
+import { buildCertificate } from './buildCertificate';
+import type { Signer } from './buildSignedData';
+import { getDevKey, type SigningKey } from './signingKey';
+
+const COUNTRIES = ['CA', 'DE', 'ES', 'FR', 'GB', 'IE', 'IT', 'NL', 'SE', 'US'];
+const CSCA_KEY_LABEL = 'csca';
+
+/** The trust anchors of the simulated chip. Their private key is public, so never bundle them. */
+export function createDevCscaSet(): CscaSet {
+  const key = getDevKey(CSCA_KEY_LABEL);
+  return Object.fromEntries(
+    COUNTRIES.map((country) => {
+      const certificate = buildCertificate({ country, subjectKey: key, issuerKey: key });
+      return [country, [base64.encode(certificate)]];
+    }),
+  );
+}
+
+export function createDocumentSigner(
+  country: string,
+  issuerKey: SigningKey = getDevKey(CSCA_KEY_LABEL),
+): Signer {
+  const key = getDevKey('document signer');
+  return { key, certificates: [buildCertificate({ country, subjectKey: key, issuerKey })] };
+}
