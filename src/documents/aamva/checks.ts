@@ -56,7 +56,7 @@ function hasConsistentBirthdays({ dob, statedBirthdays }: CardRecord): boolean {
 }
 
 function isWithinTolerance(first: CalendarDate, second: CalendarDate): boolean {
-  return Math.abs(getEpochDay(first) - getEpochDay(second)) <= TOLERANCE_DAYS;
+  return first === second || Math.abs(getEpochDay(first) - getEpochDay(second)) <= TOLERANCE_DAYS;
 }
 
 function getEpochDay(date: CalendarDate): number {

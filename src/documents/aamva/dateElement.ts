@@ -1,4 +1,4 @@
-import { type CalendarDate, createCalendarDate } from '../calendarDate';
+import { type CalendarDate, countDaysInMonth } from '../calendarDate';
 
 export type DateFormat = 'MMDDCCYY' | 'CCYYMMDD' | 'absent' | 'invalid';
 
@@ -8,12 +8,9 @@ interface DateElement {
   format: DateFormat;
 }
 
-const MIN_YEAR = 1900;
-const MAX_YEAR = 2099;
-
-// Text can follow the last date of a subfile whose terminator a scanner altered.
-const YEAR_FIRST = /^(?:19|20)\d{6}(?!\d)/;
-const MONTH_FIRST = /^(?:0[1-9]|1[0-2])\d{6}(?!\d)/;
+// The end is not anchored: text follows the last date when a scanner alters the terminator.
+const MONTH_FIRST = /^(?:0[1-9]|1[0-2])(?!00)\d\d(?:19|20)\d\d(?!\d)/;
+const YEAR_FIRST = /^(?:19|20)\d\d(?:0[1-9]|1[0-2])(?!00)\d\d(?!\d)/;
 const HYPHENATED = /^\d\d-\d\d-\d{4}/;
 const NO_DATE = /^(?:|NONE|UNAVL|UNAVAIL|0+|9+|9999\d{4}|\d{4}9999)$/;
 
@@ -22,7 +19,6 @@ const NO_DATE = /^(?:|NONE|UNAVL|UNAVAIL|0+|9+|9999\d{4}|\d{4}9999)$/;
  * and MMDDCCYY with 01 to 12, so no value is valid in both.
  */
 export function parseDateElement(value = ''): DateElement {
-  if (NO_DATE.test(value)) return { date: null, format: 'absent' };
   if (MONTH_FIRST.test(value)) {
     return createDateElement(value.slice(4, 8), value.slice(0, 2), value.slice(2, 4), 'MMDDCCYY');
   }
@@ -30,8 +26,8 @@ export function parseDateElement(value = ''): DateElement {
     return createDateElement(value.slice(0, 4), value.slice(4, 6), value.slice(6, 8), 'CCYYMMDD');
   }
   // Older North Carolina cards.
-  if (HYPHENATED.test(value)) return parseDateElement(value.replace(/-/g, ''));
-  return { date: null, format: 'invalid' };
+  if (HYPHENATED.test(value)) return parseDateElement(value.replaceAll('-', ''));
+  return { date: null, format: NO_DATE.test(value) ? 'absent' : 'invalid' };
 }
 
 /**
@@ -51,13 +47,13 @@ function listPaddedValues(value: string): string[] {
 }
 
 function createDateElement(
-  yearDigits: string,
-  monthDigits: string,
-  dayDigits: string,
+  year: string,
+  month: string,
+  day: string,
   format: DateFormat,
 ): DateElement {
-  const year = Number(yearDigits);
-  const date = createCalendarDate(year, Number(monthDigits), Number(dayDigits));
-  const isValid = date !== null && year >= MIN_YEAR && year <= MAX_YEAR;
-  return isValid ? { date, format } : { date: null, format: 'invalid' };
+  const isDayValid = day <= '28' || Number(day) <= countDaysInMonth(Number(year), Number(month));
+  return isDayValid
+    ? { date: `${year}-${month}-${day}`, format }
+    : { date: null, format: 'invalid' };
 }

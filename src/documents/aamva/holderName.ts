@@ -9,23 +9,23 @@ interface HolderName {
 const FILLERS = ['NONE', 'UNAVL', 'UNAVAIL'];
 const FIRST_WORD = /^[^\s,$@]+/;
 const PART_SEPARATOR = /[,$@]/;
-const TRAILING_SUFFIX = /[\s,]+(?:JR|SR|II|III|IV|2ND|3RD|4TH)[\s.,]*$/;
+const TRAILING_SUFFIX = /[\s,](?:JR|SR|II|III|IV|2ND|3RD|4TH)[\s.,]*$/;
 
-// These issuers write `DAA` as FIRST,MIDDLE,SURNAME.
-const SURNAME_LAST_ISSUERS = ['CO', 'TN'];
+// Colorado and Tennessee write `DAA` as FIRST,MIDDLE,SURNAME.
+const SURNAME_LAST_IINS = ['636020', '636053'];
 
 /** Prefers the separate name elements to `DAA`, the full name of version 01. */
-export function readHolderName(elements: Elements, issuerCode = ''): HolderName {
-  const surname = elements.get('DCS') || elements.get('DAB') || '';
-  const givenName = getFirstName(elements.get('DAC') || elements.get('DCT'));
+export function readHolderName(elements: Elements, iin: string): HolderName {
+  const surname = elements.DCS || elements.DAB || '';
+  const givenName = getFirstName(elements.DAC || elements.DCT);
   // Ontario ends the surname with a comma.
-  if (surname !== '') return { givenName, surname: surname.replace(/ *,$/, '') };
+  if (surname.endsWith(',')) return { givenName, surname: surname.slice(0, -1).trimEnd() };
 
-  const fullName = elements.get('DAA');
-  if (fullName === undefined) return { givenName, surname };
+  const fullName = elements.DAA;
+  if (surname !== '' || fullName === undefined) return { givenName, surname };
   // Pennsylvania writes FIRST MIDDLE SURNAME.
   if (!PART_SEPARATOR.test(fullName)) return parseSurnameLast(fullName, ' ');
-  return SURNAME_LAST_ISSUERS.includes(issuerCode)
+  return SURNAME_LAST_IINS.includes(iin)
     ? parseSurnameLast(fullName, PART_SEPARATOR)
     : parseSurnameFirst(fullName);
 }

@@ -9,35 +9,38 @@ interface HolderSubfile {
   version: number;
   /** `DL`, `ID` or `EN` (enhanced licence). */
   type: string;
-  /** The elements, with the separator after the last one when the payload has it. */
+  /** The text from the subfile's first element to the end of the payload. */
   body: string;
 }
 
 const HOLDER_TYPES = ['DL', 'ID', 'EN'];
 
-// Scanners alter the characters before the file type. Older IINs lack the leading 6.
-const HEADER = /^[^]{0,32}?(?:ANSI|AAMVA) *(36\d{3}|\d{6})(\d\d)\d*/;
-// The second alternative is Alberta's designator, whose offset and length are binary.
-const DESIGNATORS = /^(?:(?:[A-Z]{2}\d{4,})+|(DL|ID)[^]{0,16}?(?=\1))/;
+const HEADER = new RegExp(
+  [
+    // Scanners alter the control characters before the file type.
+    /^[^]{0,32}?(?:ANSI|AAMVA) */,
+    // The IIN, which lacks its leading 6 on older cards, the version and the subfile count.
+    /(36\d{3}|\d{6})(\d\d)\d*/,
+    // The first subfile type and the designators. Alberta's offset and length are binary.
+    /([A-Z]{2})(?:\d{4,}(?:[A-Z]{2}\d{4,})*|[^]{0,16}?(?=DL|ID))/,
+  ]
+    .map((part) => part.source)
+    .join(''),
+);
 // Some issuers do not repeat the type at the start of the first subfile.
-const HOLDER_SUBFILE_START = /^\s*(?=D[A-D][A-Z])|(?:^|[\n\r])(DL|ID|EN)\s*(?=D[A-Z]{2})/;
-// A jurisdiction's subfile starts with Z and can hold any text, including element IDs.
-const NEXT_SUBFILE_START = /[\n\r](?:Z[A-Z]|(?:DL|ID|EN)D[A-D])/;
+const HOLDER_SUBFILE_START = /^\s*(?=D[A-D][A-Z])|(?:^|\n)(DL|ID|EN)\s*(?=D[A-Z]{2})/;
 
-/** Returns null when `text` has no AAMVA header or, like a vehicle registration, no holder. */
+/** `text` is upper case with LF separators. Returns null when it has no header or no holder. */
 export function findHolderSubfile(text: string): HolderSubfile | null {
   const header = HEADER.exec(text);
   if (header === null) return null;
-  const afterHeader = text.slice(header[0].length);
 
-  const subfiles = afterHeader.replace(DESIGNATORS, '');
+  const subfiles = text.slice(header[0].length);
   const start = HOLDER_SUBFILE_START.exec(subfiles);
   if (start === null) return null;
-  const type = start[1] ?? afterHeader.slice(0, 2);
+  const type = start[1] ?? header[3] ?? '';
   if (!HOLDER_TYPES.includes(type)) return null;
 
-  const remainder = subfiles.slice(start.index + start[0].length);
-  const terminatorIndex = remainder.search(NEXT_SUBFILE_START);
-  const body = terminatorIndex === -1 ? remainder : remainder.slice(0, terminatorIndex + 1);
+  const body = subfiles.slice(start.index + start[0].length);
   return { iin: header[1] ?? '', version: Number(header[2]), type, body };
 }

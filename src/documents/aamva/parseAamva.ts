@@ -8,16 +8,13 @@ import { readTrackLayout } from './trackLayout';
 
 const MAX_PAYLOAD_LENGTH = 8 * 1024;
 
-// C0 and C1 control characters other than the separators LF and CR.
-const CONTROL_CHARACTERS = /[^\n\r -~\u00a0-\uffff]/g;
-
 /**
  * Reads the PDF417 payload of a US or Canadian licence or ID card. Returns null for any other
  * barcode, and when the number or birth date is absent, truncated or ambiguous. Never throws.
  */
 export function parseAamva(payload: string, today: CalendarDate): ParsedDocument | null {
   if (payload.length > MAX_PAYLOAD_LENGTH) return null;
-  const text = payload.replace(CONTROL_CHARACTERS, '').trimStart().toUpperCase();
+  const text = normalizePayload(payload);
   const record = readSubfileLayout(text) ?? readTrackLayout(text);
   if (record === null) return null;
 
@@ -37,6 +34,11 @@ export function parseAamva(payload: string, today: CalendarDate): ParsedDocument
     chipPassword: null,
     checks: runChecks(record, issuer, today),
   };
+}
+
+/** Makes LF the only separator. Some scanners insert U+0090. */
+function normalizePayload(payload: string): string {
+  return payload.replaceAll('\r', '\n').replaceAll('\u0090', '').trimStart().toUpperCase();
 }
 
 function isVerticalLayoutExpected(record: CardRecord, issuer: Issuer | null): boolean | null {

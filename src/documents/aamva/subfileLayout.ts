@@ -3,7 +3,6 @@ import { parseDateElement } from './dateElement';
 import { readElements } from './elements';
 import { readHolderName } from './holderName';
 import { findHolderSubfile } from './holderSubfile';
-import { findIssuerByIin } from './issuers';
 
 // The width of `DAQ` in the standard. A longer value has merged with the next element.
 const MAX_NUMBER_LENGTH = 25;
@@ -17,30 +16,30 @@ export function readSubfileLayout(text: string): CardRecord | null {
   const elements = readElements(subfile.body);
   if (elements === null) return null;
 
-  const docNumber = (elements.get('DAQ') ?? '').replace(/[^A-Z0-9]/g, '');
-  const birth = parseDateElement(elements.get('DBB'));
+  const docNumber = (elements.DAQ ?? '').replace(/[^A-Z0-9]/g, '');
+  const birth = parseDateElement(elements.DBB);
   if (birth.date === null || docNumber === '' || docNumber.length > MAX_NUMBER_LENGTH) return null;
 
-  const expiry = parseDateElement(elements.get('DBA'));
-  const issue = parseDateElement(elements.get('DBD'));
-  const { givenName, surname } = readHolderName(elements, findIssuerByIin(subfile.iin)?.code);
+  const expiry = parseDateElement(elements.DBA);
+  const issue = parseDateElement(elements.DBD);
+  const { givenName, surname } = readHolderName(elements, subfile.iin);
   return {
     iin: subfile.iin,
     version: subfile.version,
     category: subfile.type === 'ID' ? 'idCard' : 'licence',
-    addressState: elements.get('DAJ') || elements.get('DAO') || null,
+    addressState: elements.DAJ || elements.DAO || null,
     givenName,
     surname,
-    sex: SEX_BY_CODE[elements.get('DBC') ?? ''] ?? null,
+    sex: SEX_BY_CODE[elements.DBC ?? ''] ?? null,
     docNumber,
     dob: birth.date,
     expiry: expiry.date === null ? null : createExactDate(expiry.date),
     issueDate: issue.date,
     dateFormats: [birth.format, expiry.format, issue.format],
     statedBirthdays: [
-      { age: 18, value: elements.get('DDH') },
-      { age: 19, value: elements.get('DDI') },
-      { age: 21, value: elements.get('DDJ') },
+      { age: 18, value: elements.DDH },
+      { age: 19, value: elements.DDI },
+      { age: 21, value: elements.DDJ },
     ],
   };
 }
