@@ -1,1 +1,7 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: {
+    // Jest runs CommonJS, where `import()` needs an experimental Node flag.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
+};
