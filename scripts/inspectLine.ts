@@ -1,0 +1,61 @@
+import * as z from 'zod/mini';
+
+import { loadBundledCscaSet } from '@/chip/bundledCscaSet';
+import { verifySecurityObject } from '@/chip/passive/verifySecurityObject';
+import { parseAamva } from '@/documents/aamva/parseAamva';
+import { type CalendarDate, getLocalDate } from '@/documents/calendarDate';
+import { getExactDate, type ParsedDocument } from '@/documents/document';
+import { createMrzReader } from '@/documents/mrz/mrzReader';
+
+const REPEATED_FRAME_COUNT = 4;
+
+const inputSchema = z.object({
+  referenceDate: z.nullish(z.iso.date('must be a date as YYYY-MM-DD')),
+  payload: z.optional(z.string('must be a string')),
+  frames: z.optional(z.array(z.array(z.string()), 'must be an array of string arrays')),
+  lines: z.optional(z.array(z.string(), 'must be an array of strings')),
+  sod: z.optional(z.string('must be a base64 string')),
+});
+
+/** Returns the output object for one line of JSON, or `{ error }` when the line is malformed. */
+export async function inspectLine(line: string, now: Date): Promise<object> {
+  let json: unknown;
+  try {
+    json = JSON.parse(line);
+  } catch {
+    // The parser's own message quotes the input, which can hold a document number.
+    return { error: 'The line is not valid JSON' };
+  }
+  const input = inputSchema.safeParse(json);
+  if (!input.success) return { error: z.prettifyError(input.error) };
+
+  const { referenceDate, payload, frames, lines, sod } = input.data;
+  const today = referenceDate ?? getLocalDate(now);
+  if (payload !== undefined) return describeDocument(parseAamva(payload, today));
+  if (frames !== undefined) return describeDocument(readFrames(frames, today));
+  if (lines !== undefined) {
+    return describeDocument(readFrames(Array<string[]>(REPEATED_FRAME_COUNT).fill(lines), today));
+  }
+  if (sod !== undefined) {
+    const bytes = new Uint8Array(Buffer.from(sod, 'base64'));
+    return { signatureStatus: verifySecurityObject(bytes, await loadBundledCscaSet()).status };
+  }
+  return { error: 'The line must have one of the keys payload, frames, lines or sod' };
+}
+
+function readFrames(frames: string[][], today: CalendarDate): ParsedDocument | null {
+  const reader = createMrzReader(today);
+  for (const frame of frames) {
+    const result = reader.addFrame(frame);
+    if (result.status === 'confirmed') return result.document;
+  }
+  return reader.getBestDocument();
+}
+
+function describeDocument(document: ParsedDocument | null): object {
+  if (document === null) return { document: null };
+  const { kind, issuer, givenName, surname, docNumber, checks } = document;
+  const dob = getExactDate(document.dob);
+  const expiry = document.expiry?.latest ?? null;
+  return { document: { kind, issuer, givenName, surname, dob, expiry, docNumber, checks } };
+}
