@@ -1,0 +1,93 @@
+const en = {
+  statuses: { pass: 'passed', fail: 'failed', unknown: 'unknown' },
+  oldEnough: (ageLimit: number) => `${ageLimit} or older`,
+  notExpired: 'Not expired',
+  names: {
+    age: 'Age',
+    expiry: 'Expiry',
+    issuer: 'Issuer code',
+    numberFormat: 'Number format',
+    dates: 'Dates',
+    under21Layout: 'Under-21 layout',
+    checkDigits: 'Check digits',
+    chipSignature: 'Chip signature',
+  },
+  fail: {
+    age: 'Younger than your age limit.',
+    expiry: 'The document has expired.',
+    issuer: 'The issuer code does not fit this document.',
+    numberFormat: 'The number is not in this issuer’s usual format.',
+    dates: 'The dates in the barcode do not fit together.',
+    under21Layout: 'The under-21 dates contradict the birth date.',
+    checkDigits: 'A check digit is wrong. Compare the printed details.',
+    chipSignature: 'The chip failed its check.',
+  },
+  unknown: {
+    age: 'Read the printed birth date.',
+    expiry: 'Read the printed expiry date.',
+    issuer: 'Doorlamp does not know this issuer.',
+    numberFormat: 'No number format is known for this issuer.',
+    dates: 'The dates could not be compared.',
+    under21Layout: 'The under-21 dates could not be read.',
+    checkDigits: 'Not every check digit could be read.',
+    chipSignature: 'The chip could not be verified.',
+  },
+  causes: {
+    birthDateIncomplete: 'The birth date is incomplete. Any age shown is the youngest possible.',
+    birthDateUnreliable: 'The birth date fails its check digit. Read the printed date.',
+    ageImplausible: 'This age is unusual. Read the printed birth date.',
+    expiryMissing: 'No expiry date is encoded. Look for a printed one.',
+    expiryDayMissing: 'The document expires this month. Read the printed day.',
+    expiryUnreliable: 'The expiry date fails its check digit. Read the printed date.',
+    clockMovedBack: 'The log has scans dated after this expiry. Check the phone’s date.',
+  },
+};
+
+const fr: typeof en = {
+  statuses: { pass: 'réussi', fail: 'échoué', unknown: 'indéterminé' },
+  oldEnough: (ageLimit) => `${ageLimit} ans ou plus`,
+  notExpired: 'Non expirée',
+  names: {
+    age: 'Âge',
+    expiry: 'Expiration',
+    issuer: 'Code émetteur',
+    numberFormat: 'Format du n°',
+    dates: 'Dates',
+    under21Layout: 'Format –21 ans',
+    checkDigits: 'Clés de contrôle',
+    chipSignature: 'Signature puce',
+  },
+  fail: {
+    age: 'Plus jeune que votre âge minimum.',
+    expiry: 'La pièce a expiré.',
+    issuer: 'Le code émetteur ne correspond pas à cette pièce.',
+    numberFormat: 'Le numéro n’a pas le format habituel de cet émetteur.',
+    dates: 'Les dates du code-barres sont incohérentes.',
+    under21Layout: 'Les dates de majorité contredisent la date de naissance.',
+    checkDigits: 'Une clé de contrôle est fausse. Comparez les mentions imprimées.',
+    chipSignature: 'La puce a échoué au contrôle.',
+  },
+  unknown: {
+    age: 'Lisez la date de naissance imprimée.',
+    expiry: 'Lisez la date d’expiration imprimée.',
+    issuer: 'Doorlamp ne connaît pas cet émetteur.',
+    numberFormat: 'Aucun format de numéro n’est connu pour cet émetteur.',
+    dates: 'Les dates n’ont pas pu être comparées.',
+    under21Layout: 'Les dates de majorité sont illisibles.',
+    checkDigits: 'Certaines clés de contrôle sont illisibles.',
+    chipSignature: 'La puce n’a pas pu être vérifiée.',
+  },
+  causes: {
+    birthDateIncomplete:
+      'La date de naissance est incomplète. L’âge affiché est le plus bas possible.',
+    birthDateUnreliable: 'La clé de la date de naissance est fausse. Lisez la date imprimée.',
+    ageImplausible: 'Cet âge est inhabituel. Lisez la date de naissance imprimée.',
+    expiryMissing: 'Aucune date d’expiration n’est codée. Cherchez une date imprimée.',
+    expiryDayMissing: 'La pièce expire ce mois-ci. Lisez le jour imprimé.',
+    expiryUnreliable: 'La clé de la date d’expiration est fausse. Lisez la date imprimée.',
+    clockMovedBack:
+      'Le journal a des scans postérieurs à cette expiration. Vérifiez la date du téléphone.',
+  },
+};
+
+export const checksMessages = { en, fr };

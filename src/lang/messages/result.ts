@@ -1,0 +1,118 @@
+import { formatEnglishCount, formatFrenchCount } from '../plurals';
+
+const en = {
+  headlines: {
+    green: 'Checks passed',
+    amber: 'Check by hand',
+    banned: 'Do not admit',
+    expired: 'Expired',
+    suspectedFake: 'Chip check failed',
+  },
+  underLimit: (ageLimit: number) => `Under ${ageLimit}`,
+  categories: { licence: 'Driver’s licence', idCard: 'ID card', passport: 'Passport' },
+  noName: 'Name not read',
+  born: 'Born',
+  expires: 'Expires',
+  issuer: 'Issuer',
+  notStated: 'Not stated',
+  unverified: 'Unverified',
+  flags: {
+    banned: { title: 'BANNED', detail: 'This document is on the ban list.' },
+    possibleBan: {
+      title: 'POSSIBLE BAN',
+      detail: 'Same name and birth date as a banned guest.',
+    },
+    vip: { title: 'VIP', detail: 'This document is on the VIP list.' },
+    passback: { title: 'PASSBACK', detail: 'This ID had already been admitted that night.' },
+    listsUnchecked: {
+      title: 'LISTS NOT CHECKED',
+      detail: 'The ban list and tonight’s log could not be read.',
+    },
+    writeFailed: {
+      title: 'NOT SAVED',
+      detail: 'The phone could not save this scan, so a passback may be missed. Free some space.',
+    },
+  },
+  firstSeen: (time: string, elapsed: string) => `First seen at ${time}, ${elapsed} ago`,
+  deniedEarlier: 'DENIED EARLIER',
+  deniedAt: (time: string, reason: string) => `Tonight at ${time}: ${reason}`,
+  earlierVisits: (count: number) => `Admitted on ${formatEnglishCount(count, 'earlier night')}`,
+  birthday: 'Birthday today',
+  reachesLimit: (ageLimit: number, date: string) => `Turns ${ageLimit} on ${date}`,
+  verticalCard: 'Issued before age 21: the card should be vertical',
+  matchFace: 'Match the face and name to the document.',
+  admit: 'Admit',
+  holdToAdmit: 'Hold to admit',
+  deny: 'Deny',
+  addToList: { ban: 'Add to ban list', vip: 'Add to VIP' },
+  addToListShort: { ban: 'Ban list', vip: 'VIP' },
+  denyQuestion: 'Why are you denying entry?',
+  denyReasons: {
+    underage: 'Underage',
+    expired: 'Expired',
+    banned: 'Banned',
+    suspectedFake: 'Suspected fake',
+    intoxicated: 'Intoxicated',
+    other: 'Other',
+  },
+};
+
+const fr: typeof en = {
+  headlines: {
+    green: 'Contrôles réussis',
+    amber: 'À vérifier',
+    banned: 'Ne pas admettre',
+    expired: 'Pièce expirée',
+    suspectedFake: 'Puce non valide',
+  },
+  underLimit: (ageLimit) => `Moins de ${ageLimit} ans`,
+  categories: { licence: 'Permis de conduire', idCard: 'Carte d’identité', passport: 'Passeport' },
+  noName: 'Nom non lu',
+  born: 'Naissance',
+  expires: 'Expiration',
+  issuer: 'Émetteur',
+  notStated: 'Non indiquée',
+  unverified: 'Non vérifiée',
+  flags: {
+    banned: { title: 'INTERDIT', detail: 'Cette pièce figure sur la liste des interdits.' },
+    possibleBan: {
+      title: 'INTERDIT POSSIBLE',
+      detail: 'Mêmes nom et date de naissance qu’une personne interdite.',
+    },
+    vip: { title: 'VIP', detail: 'Cette pièce figure sur la liste VIP.' },
+    passback: { title: 'PIÈCE REPASSÉE', detail: 'Cette pièce avait déjà servi ce soir-là.' },
+    listsUnchecked: {
+      title: 'LISTES NON VÉRIFIÉES',
+      detail: 'La liste des interdits et le journal du soir n’ont pas pu être lus.',
+    },
+    writeFailed: {
+      title: 'NON ENREGISTRÉ',
+      detail:
+        'Ce scan n’a pas été enregistré : une pièce repassée peut passer inaperçue. Libérez de l’espace.',
+    },
+  },
+  firstSeen: (time, elapsed) => `Déjà vue à ${time}, il y a ${elapsed}`,
+  deniedEarlier: 'REFUS PLUS TÔT',
+  deniedAt: (time, reason) => `Ce soir à ${time} : ${reason}`,
+  earlierVisits: (count) => formatFrenchCount(count, 'visite précédente', 'visites précédentes'),
+  birthday: 'Anniversaire aujourd’hui',
+  reachesLimit: (ageLimit, date) => `Aura ${ageLimit} ans le ${date}`,
+  verticalCard: 'Délivrée avant 21 ans : la carte doit être verticale',
+  matchFace: 'Comparez le visage et le nom avec la pièce.',
+  admit: 'Admettre',
+  holdToAdmit: 'Maintenir pour admettre',
+  deny: 'Refuser',
+  addToList: { ban: 'Interdire l’entrée', vip: 'Ajouter aux VIP' },
+  addToListShort: { ban: 'Interdire', vip: 'VIP' },
+  denyQuestion: 'Pourquoi refuser l’entrée ?',
+  denyReasons: {
+    underage: 'Trop jeune',
+    expired: 'Pièce expirée',
+    banned: 'Interdiction',
+    suspectedFake: 'Faux présumé',
+    intoxicated: 'Ivresse',
+    other: 'Autre',
+  },
+};
+
+export const resultMessages = { en, fr };
