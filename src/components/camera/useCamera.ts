@@ -1,0 +1,43 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { useIsForeground } from '@/contexts/clockStore';
+import { useServices } from '@/contexts/ServicesContext';
+import type { CameraPermission } from '@/services';
+
+type CameraProblem = Exclude<CameraPermission, 'granted'> | 'failed';
+
+export interface CameraControl {
+  /** True while the screen is focused, the app is in the foreground and nothing is wrong. */
+  isAvailable: boolean;
+  problem: CameraProblem | null;
+  reportFailure: () => void;
+  /** Asks for the permission where needed, and restarts a failed camera. */
+  requestAccess: () => void;
+  isTorchOn: boolean;
+  toggleTorch: () => void;
+}
+
+export function useCamera(): CameraControl {
+  const { camera } = useServices();
+  const isFocused = useIsFocused();
+  const isVisible = useIsForeground() && isFocused;
+  const [status, setStatus] = useState<'checking' | 'granted' | CameraProblem>('checking');
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  // The permission can change in the system settings, so it is read again on every return.
+  useEffect(() => {
+    if (isVisible) camera.getPermission().then(setStatus, () => setStatus('failed'));
+  }, [camera, isVisible]);
+
+  const reportFailure = (): void => setStatus('failed');
+
+  return {
+    isAvailable: isVisible && status === 'granted',
+    problem: status === 'checking' || status === 'granted' ? null : status,
+    reportFailure,
+    requestAccess: () => void camera.requestPermission().then(setStatus, reportFailure),
+    isTorchOn,
+    toggleTorch: () => setIsTorchOn(!isTorchOn),
+  };
+}
