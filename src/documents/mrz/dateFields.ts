@@ -9,6 +9,12 @@ import { hasValidCheckDigit } from './checkDigit';
 import type { MrzFields } from './layouts';
 
 const MAX_YEARS_TO_EXPIRY = 50;
+const DATE_FIELD = /^(\d\d(0\d|1[0-2]|<<)([0-2]\d|3[01]|<<)\d|<{6}[0<])$/;
+
+/** True when `field` has the form of a date and a check digit. The date may be unknown or blank. */
+export function isDateField(field: string): boolean {
+  return DATE_FIELD.test(field);
+}
 
 /**
  * Chooses the latest century that puts the date on or before `upperBound`. An unknown month or day

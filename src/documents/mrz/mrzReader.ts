@@ -1,31 +1,48 @@
 import type { CalendarDate } from '../calendarDate';
 import type { ParsedDocument } from '../document';
-import { parseMrz } from './parseMrz';
+import { isMrzLike, splitLines } from './ocr/frameLines';
+import { readFrame, type Reading } from './ocr/readFrame';
+import { isNewDocument, selectCurrentReadings } from './voting/documentIdentity';
+import { electDocument } from './voting/electDocument';
 
 export type MrzFrameResult =
+  /** The frame has no MRZ-like text. */
   | { status: 'absent' }
+  /** `isNewDocument` is true when the frame shows a different document from the earlier frames. */
   | { status: 'pending'; isNewDocument: boolean }
+  /** Two frames agree and every check digit passes. */
   | { status: 'confirmed'; document: ParsedDocument };
 
 export interface MrzReader {
   addFrame(lines: readonly string[]): MrzFrameResult;
+  /** For the caller's read timeout. Null when no passport or identity card was readable. */
   getBestDocument(): ParsedDocument | null;
 }
 
+const MAX_READING_COUNT = 8;
+
+/** Reads one guest's document from the OCR lines of consecutive camera frames. */
 export function createMrzReader(today: CalendarDate): MrzReader {
-  let previousText = '';
-  return {
-    addFrame(lines) {
-      const text = lines.filter((line) => /^[A-Z0-9<]{30,44}$/.test(line)).join('');
-      if (!text.includes('<')) return { status: 'absent' };
-      const isRepeated = text === previousText;
-      const isNewDocument = !isRepeated && previousText !== '';
-      previousText = text;
-      const document = parseMrz(text, today);
-      return isRepeated && document?.checks.every(({ status }) => status !== 'fail')
-        ? { status: 'confirmed', document }
-        : { status: 'pending', isNewDocument };
-    },
-    getBestDocument: () => parseMrz(previousText, today),
-  };
+  // Newest first.
+  let readings: Reading[] = [];
+  let bestDocument: ParsedDocument | null = null;
+
+  function addFrame(ocrLines: readonly string[]): MrzFrameResult {
+    const lines = splitLines(ocrLines);
+    const reading = readFrame(lines);
+    if (reading === null) {
+      return lines.some(isMrzLike)
+        ? { status: 'pending', isNewDocument: false }
+        : { status: 'absent' };
+    }
+    const earlierReadings = readings;
+    readings = [reading, ...earlierReadings].slice(0, MAX_READING_COUNT);
+    const election = electDocument(selectCurrentReadings(readings), today);
+    bestDocument = election?.document ?? null;
+    return election?.isConfirmed
+      ? { status: 'confirmed', document: election.document }
+      : { status: 'pending', isNewDocument: isNewDocument(reading, earlierReadings) };
+  }
+
+  return { addFrame, getBestDocument: () => bestDocument };
 }

@@ -1,0 +1,61 @@
+import { LINE_WIDTHS } from '../layouts';
+import { findBest } from './scoring';
+import { convertToAscii } from './convertToAscii';
+
+const MIN_CONCATENATED_LENGTH = 56;
+// In the document code, or in the sex column between the dates.
+const ONE_COLUMN_GUILLEMET = /(^[A-Z]|\d{7}(?=«\d{7}))«/;
+
+const WIDTHS = Object.values(LINE_WIDTHS);
+const LINE_PATTERNS_BY_MRZ_LENGTH: Record<number, RegExp> = {
+  90: /.{30}/g,
+  72: /.{36}/g,
+  88: /.{44}/g,
+};
+
+/** Returns distinct lines of letters, digits, fillers and spaces. Case is kept as evidence. */
+export function normalizeLines(lines: readonly string[]): string[] {
+  const asciiLines = lines.map(convertToAscii).map(trimStrayWords);
+  const normalizedLines = expandGuillemets(asciiLines).flatMap(splitConcatenatedLines);
+  return [...new Set(normalizedLines)].filter((line) => line !== '');
+}
+
+export function removeSpaces(text: string): string {
+  return text.replace(/ /g, '');
+}
+
+/** Background texture beside a line is read as short lower-case words. */
+function trimStrayWords(line: string): string {
+  const words = line.trim().split(' ');
+  const isMrzText = words.map((word) => !/^[A-Z]?[a-z]+$/.test(word));
+  return words.slice(isMrzText.indexOf(true), isMrzText.lastIndexOf(true) + 1).join(' ');
+}
+
+/** `«` stands for two fillers, unless one gives its line the frame's most common standard width. */
+function expandGuillemets(lines: readonly string[]): string[] {
+  const expansions = lines.map((line) => ({
+    single: line.replace(/«/g, '<'),
+    double: line.replace(ONE_COLUMN_GUILLEMET, '$1<').replace(/«/g, '<<'),
+  }));
+  const lengths = expansions
+    .flatMap(({ single, double }) => [double, single])
+    .map((line) => removeSpaces(line).length)
+    .filter(isStandardWidth);
+  const width = findBest(lengths, (length) => lengths.filter((other) => other === length).length);
+  return expansions.map(({ single, double }) =>
+    removeSpaces(single).length === width ? single : double,
+  );
+}
+
+/** A surplus split is harmless, because `listRows` joins the fragments again. */
+function splitConcatenatedLines(line: string): string[] {
+  const text = removeSpaces(line);
+  if (text.length < MIN_CONCATENATED_LENGTH) return [line];
+  const linePattern = LINE_PATTERNS_BY_MRZ_LENGTH[text.length];
+  if (linePattern !== undefined) return text.match(linePattern) ?? [];
+  return line.replace(/<{3,}(?=\w{3})/g, '$& ').split(' ');
+}
+
+export function isStandardWidth(length: number): boolean {
+  return WIDTHS.includes(length);
+}
