@@ -2,13 +2,12 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { PaletteContext } from '@/contexts/PaletteContext';
 import { CAMERA_PALETTE, SCHEME_PALETTES, SPACING } from '@/theme';
 
 import { layout } from '../layout';
-import { Surface } from '../Surface';
 import { CameraProblemState } from './CameraProblemState';
 import type { CameraControl } from './useCamera';
 
@@ -30,10 +29,10 @@ export function CameraScreen({ camera, preview, ...parts }: CameraScreenProps): 
     camera.problem === null ? parts.replacement : <CameraProblemState camera={camera} />;
   return (
     <PaletteContext value={state ? SCHEME_PALETTES.dark : CAMERA_PALETTE}>
-      <Surface fill="page" style={layout.fill}>
+      {/* Its own provider, because on Android a tab already ends above the system's bar. */}
+      <SafeAreaProvider style={styles.screen}>
         {useIsFocused() && <StatusBar style="light" />}
         <View style={StyleSheet.absoluteFill}>{camera.isAvailable && !state && preview}</View>
-        {/* The native view pads only where it overlaps a system bar or the tab bar. */}
         <SafeAreaView style={styles.overlay}>
           <View style={[layout.content, styles.header]}>{parts.header}</View>
           {state ? (
@@ -43,13 +42,14 @@ export function CameraScreen({ camera, preview, ...parts }: CameraScreenProps): 
           )}
           <View style={[layout.content, styles.footer]}>{parts.footer}</View>
         </SafeAreaView>
-      </Surface>
+      </SafeAreaProvider>
     </PaletteContext>
   );
 }
 
 // `box-none` lets a pinch reach the preview under the overlay.
 const styles = StyleSheet.create({
+  screen: { backgroundColor: CAMERA_PALETTE.page },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   header: {
     flexDirection: 'row',

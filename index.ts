@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/device/deviceServices';
+import { registerApp } from '@/registerApp';
+
+registerApp(createDeviceServices());

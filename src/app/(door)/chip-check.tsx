@@ -1,0 +1,1 @@
+export { ChipCheckScreen as default } from '@/screens/chipCheck/ChipCheckScreen';

@@ -1,0 +1,1 @@
+export { RetakePhotoScreen as default } from '@/screens/lists/RetakePhotoScreen';

@@ -1,0 +1,1 @@
+export { ManualCheckScreen as default } from '@/screens/manualCheck/ManualCheckScreen';

@@ -1,0 +1,1 @@
+export { NightPickerScreen as default } from '@/screens/NightPickerScreen';

@@ -1,0 +1,1 @@
+export { AgeLimitScreen as default } from '@/screens/settings/ruleScreens';

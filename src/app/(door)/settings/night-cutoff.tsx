@@ -1,0 +1,1 @@
+export { NightCutoffScreen as default } from '@/screens/settings/ruleScreens';

@@ -1,0 +1,1 @@
+export { RetentionScreen as default } from '@/screens/settings/ruleScreens';

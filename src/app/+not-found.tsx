@@ -1,0 +1,1 @@
+export { UnknownLinkRedirect as default } from '@/screens/root/UnknownLinkRedirect';

@@ -1,0 +1,2 @@
+export { AppRoot as default } from '@/screens/root/AppRoot';
+export { RenderErrorScreen as ErrorBoundary } from '@/screens/root/RenderErrorScreen';

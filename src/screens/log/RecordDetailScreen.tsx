@@ -1,0 +1,70 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { layout } from '@/components/layout';
+import { MissingItem } from '@/components/MissingItem';
+import { QueryFallback } from '@/components/QueryFallback';
+import { StackScreen } from '@/components/StackScreen';
+import { DecisionButtons } from '@/components/verdict/DecisionButtons';
+import { DenyReasonSheet } from '@/components/verdict/DenyReasonSheet';
+import { useTonight } from '@/contexts/clockStore';
+import { useMessages } from '@/contexts/LocalizationContext';
+import { useStorage } from '@/contexts/StorageContext';
+import { useDatabaseQuery } from '@/contexts/useDatabaseQuery';
+import { useWriteAction } from '@/contexts/useWriteAction';
+import { findScanRecord, type ScanRecord } from '@/storage/scanRecords';
+import { ADMISSION, type Decision, recordDecision } from '@/workflows/recordDecision';
+
+import { RecordSummary } from './RecordSummary';
+import { useDeleteRecord } from './useDeleteRecord';
+
+export function RecordDetailScreen(): ReactNode {
+  const { log } = useMessages();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useDatabaseQuery(['record', id], (database) => findScanRecord(database, id));
+  if (!query.isSuccess) return <QueryFallback query={query} />;
+  return query.data ? <RecordDetail record={query.data} /> : <MissingItem {...log.missing} />;
+}
+
+function RecordDetail({ record }: { record: ScanRecord }): ReactNode {
+  const { log } = useMessages();
+  const { database } = useStorage();
+  const runWrite = useWriteAction();
+  const deleteRecord = useDeleteRecord(record.id, () => router.back());
+  const [isDenying, setIsDenying] = useState(false);
+  const canDecide = useTonight() === record.nightKey && record.outcome === 'pending';
+
+  function submitDecision(decision: Decision): void {
+    runWrite(() => recordDecision(database, record, decision));
+  }
+
+  return (
+    <>
+      <View aria-hidden={isDenying} style={layout.fill}>
+        <StackScreen
+          footer={
+            canDecide && (
+              <DecisionButtons
+                verdict={record.verdict}
+                onDeny={() => setIsDenying(true)}
+                onAdmit={() => submitDecision(ADMISSION)}
+              />
+            )
+          }
+        >
+          <RecordSummary record={record} />
+          <Button label={log.deleteScan} variant="destructive" onPress={deleteRecord} />
+        </StackScreen>
+      </View>
+      {isDenying && (
+        <DenyReasonSheet
+          assessment={record}
+          onDecide={submitDecision}
+          onClose={() => setIsDenying(false)}
+        />
+      )}
+    </>
+  );
+}

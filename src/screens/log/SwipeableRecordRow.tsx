@@ -1,0 +1,62 @@
+import { memo, type ReactNode, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '@/components/AppText';
+import { layout } from '@/components/layout';
+import { PressableSurface } from '@/components/Surface';
+import { useMessages } from '@/contexts/LocalizationContext';
+import { PaletteContext } from '@/contexts/PaletteContext';
+import type { ScanRecord } from '@/storage/scanRecords';
+import { RADII, SPACING, VERDICT_PALETTES } from '@/theme';
+
+import { RecordRow } from './RecordRow';
+import { useDeleteRecord } from './useDeleteRecord';
+
+interface SwipeableRecordRowProps {
+  record: ScanRecord;
+  onOpen: (row: SwipeableMethods | null) => void;
+}
+
+export const SwipeableRecordRow = memo(function SwipeableRecordRow({
+  record,
+  onOpen,
+}: SwipeableRecordRowProps): ReactNode {
+  const { common } = useMessages();
+  const rowRef = useRef<SwipeableMethods>(null);
+  const deleteRecord = useDeleteRecord(record.id);
+
+  // Screen readers reach the same action through the row.
+  const renderDeleteButton = (): ReactNode => (
+    <PaletteContext value={VERDICT_PALETTES.red}>
+      <PressableSurface
+        aria-hidden
+        fill="page"
+        onPress={deleteRecord}
+        style={[layout.centered, styles.deleteButton]}
+      >
+        <AppText variant="label">{common.delete}</AppText>
+      </PressableSurface>
+    </PaletteContext>
+  );
+
+  return (
+    <Swipeable
+      ref={rowRef}
+      overshootRight={false}
+      onSwipeableWillOpen={() => onOpen(rowRef.current)}
+      renderRightActions={renderDeleteButton}
+    >
+      <RecordRow record={record} onDelete={deleteRecord} />
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  deleteButton: {
+    minWidth: 88,
+    marginLeft: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.tile,
+  },
+});
