@@ -5,14 +5,12 @@ import { Platform } from 'react-native';
 import type { DatabaseFile, SqlConnection } from '@/services';
 import { unlockConnection } from '@/storage/unlockConnection';
 
+import { createSqlConnection } from './sqlConnection';
+
 const DATABASE_NAME = 'doorlamp.db';
 // iOS gives every deletion failure the same error code.
 const MISSING_FILE_MESSAGE = /Database .+ not found/;
 
-/**
- * iOS binds every number as REAL, and Android binds a whole number as INTEGER. INTEGER columns,
- * comparisons and LIMIT treat both alike, but a division by a parameter needs a CAST.
- */
 async function openConnection(keyHex: string): Promise<SqlConnection> {
   // On Android the manifest turns backups off.
   if (Platform.OS === 'ios') {
@@ -20,14 +18,7 @@ async function openConnection(keyHex: string): Promise<SqlConnection> {
   }
   // A connection from expo-sqlite's cache would already have a key.
   const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
-  const connection: SqlConnection = {
-    executeScript: (sql) => database.execAsync(sql),
-    execute: async (sql, parameters) => {
-      await database.runAsync(sql, parameters);
-    },
-    selectRows: (sql, parameters) => database.getAllAsync(sql, parameters),
-    close: () => database.closeAsync(),
-  };
+  const connection = createSqlConnection(database);
   await unlockConnection(connection, keyHex);
   return connection;
 }
