@@ -4,6 +4,8 @@ import type { Size } from './bitmap';
 
 export interface ImageLayout extends Size {
   tileCount: number;
+  /** Offsets and lengths from which the origin of every tile is composed. */
+  gridOffsets: number[];
   components: { bitDepth: number; isSubsampled: boolean }[];
 }
 
@@ -25,13 +27,15 @@ export function parseImageLayout(parameters: Uint8Array): ImageLayout {
   const view = createDataView(parameters);
 
   /** The fields of the horizontal axis are at `offset` 0 and those of the vertical one at 4. */
-  function readAxis(offset: number): { length: number; tileCount: number } {
+  function readAxis(offset: number): { length: number; tileCount: number; gridOffsets: number[] } {
     const end = view.getUint32(offset + 2);
     const imageStart = view.getUint32(offset + 10);
     const tileLength = view.getUint32(offset + 18);
     const tileStart = view.getUint32(offset + 26);
     if (tileLength === 0 || tileStart > imageStart) throw new Error('tile grid is malformed');
-    return { length: end - imageStart, tileCount: Math.ceil((end - tileStart) / tileLength) };
+    const tileCount = Math.ceil((end - tileStart) / tileLength);
+    const gridOffsets = tileCount > 1 ? [imageStart, tileStart, tileLength] : [imageStart];
+    return { length: end - imageStart, tileCount, gridOffsets };
   }
 
   const horizontal = readAxis(0);
@@ -40,6 +44,7 @@ export function parseImageLayout(parameters: Uint8Array): ImageLayout {
     width: horizontal.length,
     height: vertical.length,
     tileCount: horizontal.tileCount * vertical.tileCount,
+    gridOffsets: [...horizontal.gridOffsets, ...vertical.gridOffsets],
     components: Array.from({ length: view.getUint16(COMPONENTS_OFFSET - 2) }, (_, index) => {
       const offset = COMPONENTS_OFFSET + index * COMPONENT_LENGTH;
       const isSubsampled = view.getUint8(offset + 1) !== 1 || view.getUint8(offset + 2) !== 1;

@@ -75,6 +75,10 @@ function assertSupportedStyle(style: CodingStyle, layout: ImageLayout): void {
   if ((style.codeBlockFlags & ~SUPPORTED_CODE_BLOCK_FLAGS) !== 0) {
     throw new Error(`code-block flags ${style.codeBlockFlags.toString(16)} are unsupported`);
   }
+  // The decoder's wavelet transform assumes that a tile starts on an even sample at every level.
+  if (layout.gridOffsets.some((offset) => offset % 2 ** style.levelCount !== 0)) {
+    throw new Error(`tile origins must be multiples of ${2 ** style.levelCount}`);
+  }
   const precinctCount = style.precinctSizes.reduce((count, precinctSize, resolution) => {
     const scale = 2 ** (style.levelCount - resolution);
     const resolutionSize = { width: layout.width / scale, height: layout.height / scale };
