@@ -1,7 +1,7 @@
 import { equalBytes } from '@noble/curves/utils.js';
 
 import { hashPassword } from '@/chip/access/credentials';
-import { computeToken, mapGroup, PACE_STEP } from '@/chip/access/pace';
+import { computeToken, mapGenerator, PACE_STEP } from '@/chip/access/pace';
 import { getPaceProtocol } from '@/chip/access/paceProtocol';
 import { INS } from '@/chip/apdu/command';
 import { AUTHENTICATION_DATA_TAG } from '@/chip/apdu/commandBuilders';
@@ -40,8 +40,8 @@ export function createPaceHandler(
     }
     if (request.tag === PACE_STEP.mapping.terminalTag) {
       const { privateKey, publicKey } = generateKeyPair(group, getRandomBytes);
-      const mappedGroup = mapGroup(group, nonce, request.value, privateKey);
-      agreementPair = generateKeyPair(mappedGroup, getRandomBytes);
+      const generator = mapGenerator(group, nonce, request.value, privateKey);
+      agreementPair = generateKeyPair(group, getRandomBytes, generator);
       return buildReply(PACE_STEP.mapping.chipTag, publicKey);
     }
     if (request.tag === PACE_STEP.agreement.terminalTag) {

@@ -54,9 +54,9 @@ export async function performPace(
 
   const mappingPair = generateKeyPair(group, getRandomBytes);
   const chipMappingKey = await exchangeKeys(PACE_STEP.mapping, mappingPair.publicKey);
-  const mappedGroup = mapGroup(group, nonce, chipMappingKey, mappingPair.privateKey);
+  const generator = mapGenerator(group, nonce, chipMappingKey, mappingPair.privateKey);
 
-  const { privateKey, publicKey } = generateKeyPair(mappedGroup, getRandomBytes);
+  const { privateKey, publicKey } = generateKeyPair(group, getRandomBytes, generator);
   const chipKey = await exchangeKeys(PACE_STEP.agreement, publicKey);
   const keys = deriveSessionKeys(suite, group.computeSharedSecret(chipKey, privateKey));
 
@@ -66,15 +66,15 @@ export async function performPace(
   return new SecureMessaging(suite, keys);
 }
 
-/** Returns `group` with the generator that generic mapping derives. */
-export function mapGroup(
+/** Generic mapping: the nonce and a first key agreement give the generator of the second. */
+export function mapGenerator(
   group: Group,
   nonce: Uint8Array,
   peerKey: Uint8Array,
   privateKey: bigint,
-): Group {
-  const nonceElement = group.multiply(group.generator, bytesToNumberBE(nonce) % group.order);
-  return { ...group, generator: group.add(nonceElement, group.multiply(peerKey, privateKey)) };
+): Uint8Array {
+  const sharedElement = group.multiply(peerKey, privateKey);
+  return group.addGeneratorMultiple(sharedElement, bytesToNumberBE(nonce) % group.order);
 }
 
 export function computeToken(

@@ -26,7 +26,8 @@ export function createField(modulus: bigint): IField<bigint> {
     return adjusted >= zero && adjusted < modulus ? adjusted : stockField.create(value);
   }
 
-  function reduce(product: bigint): bigint {
+  function multiply(left: bigint, right: bigint): bigint {
+    const product = left * right;
     return normalize(product - ((product * reciprocal) >> shift) * modulus);
   }
 
@@ -34,8 +35,8 @@ export function createField(modulus: bigint): IField<bigint> {
     add: (left, right) => normalize(left + right),
     sub: (left, right) => normalize(left - right),
     neg: (value) => normalize(-value),
-    mul: (left, right) => reduce(left * right),
-    sqr: (value) => reduce(value * value),
+    mul: multiply,
+    sqr: (value) => multiply(value, value),
     pow: (base, exponent) => FpPow(field, base, exponent),
   };
   const field = Object.setPrototypeOf(overrides, stockField) as IField<bigint>;

@@ -13,13 +13,14 @@ export interface Group {
   order: bigint;
   /** Returns the canonical encoding of a received element. Throws when it is not in the group. */
   validateElement: (element: Uint8Array) => Uint8Array;
-  add: (left: Uint8Array, right: Uint8Array) => Uint8Array;
+  /** Returns `element` + `nonce` × generator. Its time depends on `nonce`, which is short. */
+  addGeneratorMultiple: (element: Uint8Array, nonce: bigint) => Uint8Array;
   multiply: (element: Uint8Array, scalar: bigint) => Uint8Array;
   /** The secret has a fixed length: its leading zero bytes are input to key derivation. */
   computeSharedSecret: (publicKey: Uint8Array, privateKey: bigint) => Uint8Array;
 }
 
-export interface KeyPair {
+interface KeyPair {
   privateKey: bigint;
   publicKey: Uint8Array;
 }
@@ -28,16 +29,20 @@ export interface KeyPair {
 const EXTRA_RANDOM_BYTE_COUNT = 8;
 
 export function createCurveGroup(curve: Curve): Group {
+  const generator = curve.BASE.toBytes(false);
+  const decodePoint = (element: Uint8Array): Curve['BASE'] =>
+    element === generator ? curve.BASE : curve.fromBytes(element);
   return {
     type: 'ecdh',
-    generator: curve.BASE.toBytes(false),
+    generator,
     order: curve.Fn.ORDER,
-    validateElement: (element) => curve.fromBytes(element).toBytes(false),
-    add: (left, right) => curve.fromBytes(left).add(curve.fromBytes(right)).toBytes(false),
-    // Constant-time, but not blinded on Hermes: every private key is discarded after one exchange.
-    multiply: (element, scalar) => curve.fromBytes(element).multiply(scalar).toBytes(false),
+    validateElement: (element) => decodePoint(element).toBytes(false),
+    addGeneratorMultiple: (element, nonce) =>
+      decodePoint(element).add(curve.BASE.multiplyUnsafe(nonce)).toBytes(false),
+    // Scalars are not blinded on Hermes: every private key is discarded after one exchange.
+    multiply: (element, scalar) => decodePoint(element).multiply(scalar).toBytes(false),
     computeSharedSecret: (publicKey, privateKey) =>
-      curve.Fp.toBytes(curve.fromBytes(publicKey).multiply(privateKey).x),
+      curve.Fp.toBytes(decodePoint(publicKey).multiply(privateKey).x),
   };
 }
 
@@ -53,8 +58,8 @@ export function createModpGroup(prime: bigint, generator: bigint, order: bigint)
       if (!isInGroup) throw new Error('public key is not in the DH group');
       return numberToVarBytesBE(value);
     },
-    add: (left, right) =>
-      numberToVarBytesBE(field.mul(bytesToNumberBE(left), bytesToNumberBE(right))),
+    addGeneratorMultiple: (element, nonce) =>
+      numberToVarBytesBE(field.mul(bytesToNumberBE(element), field.pow(generator, nonce))),
     multiply: (element, scalar) => numberToVarBytesBE(field.pow(bytesToNumberBE(element), scalar)),
     computeSharedSecret: (publicKey, privateKey) =>
       field.toBytes(field.pow(bytesToNumberBE(publicKey), privateKey)),
@@ -69,8 +74,12 @@ export function getStandardGroup(parameterId: number): Group {
     : createCurveGroup(getCurve((curve) => curve.parameterId === parameterId));
 }
 
-export function generateKeyPair(group: Group, getRandomBytes: GetRandomBytes): KeyPair {
+export function generateKeyPair(
+  group: Group,
+  getRandomBytes: GetRandomBytes,
+  generator = group.generator,
+): KeyPair {
   const byteCount = numberToVarBytesBE(group.order).length + EXTRA_RANDOM_BYTE_COUNT;
   const privateKey = bytesToNumberBE(getRandomBytes(byteCount)) % group.order;
-  return { privateKey, publicKey: group.multiply(group.generator, privateKey) };
+  return { privateKey, publicKey: group.multiply(generator, privateKey) };
 }
