@@ -20,7 +20,7 @@ export function decodeCommand(apdu: Uint8Array): ChipCommand {
 }
 
 /** An absent field is zero, and a field of zeros is the maximum. */
-export function decodeLengthField(field: Uint8Array = NO_BYTES): number {
+export function decodeLengthField(field = NO_BYTES): number {
   const length = field.reduce((sum, byte) => sum * 256 + byte, 0);
   return length === 0 && field.length > 0 ? 256 ** field.length : length;
 }

@@ -10,8 +10,7 @@ const COUNTRIES = ['CA', 'DE', 'ES', 'FR', 'GB', 'IE', 'IT', 'NL', 'SE', 'US'];
 const CSCA_KEY_LABEL = 'csca';
 
 /** The trust anchors of the simulated chip. Their private key is public, so never bundle them. */
-export function createDevCscaSet(): CscaSet {
-  const key = getDevKey(CSCA_KEY_LABEL);
+export function createDevCscaSet(key: SigningKey = getDevKey(CSCA_KEY_LABEL)): CscaSet {
   return Object.fromEntries(
     COUNTRIES.map((country) => {
       const certificate = buildCertificate({ country, subjectKey: key, issuerKey: key });
@@ -23,7 +22,7 @@ export function createDevCscaSet(): CscaSet {
 export function createDocumentSigner(
   country: string,
   issuerKey: SigningKey = getDevKey(CSCA_KEY_LABEL),
+  key: SigningKey = getDevKey('document signer'),
 ): Signer {
-  const key = getDevKey('document signer');
   return { key, certificates: [buildCertificate({ country, subjectKey: key, issuerKey })] };
 }

@@ -26,22 +26,23 @@ export const BRAINPOOL_P256_PARAMETER_ID = 13;
 const BRAINPOOL_P256_OID = '1.3.36.3.3.2.8.1.1.7';
 const ECDSA_SHA256_OID = '1.2.840.10045.4.3.2';
 
-const keysByLabel = new Map<string, DevKey>();
+const cachedKeys = new Map<string, DevKey>();
 
-/** Returns the brainpoolP256r1 key that `label` determines. Such a key is no secret. */
-export function getDevKey(label: string): DevKey {
-  const key = keysByLabel.get(label) ?? deriveDevKey(label);
-  keysByLabel.set(label, key);
+/** Returns the key that `label` determines. Such a key is no secret. */
+export function getDevKey(label: string, curveOid = BRAINPOOL_P256_OID): DevKey {
+  const cacheKey = `${label} ${curveOid}`;
+  const key = cachedKeys.get(cacheKey) ?? deriveDevKey(label, curveOid);
+  cachedKeys.set(cacheKey, key);
   return key;
 }
 
-function deriveDevKey(label: string): DevKey {
-  const curve = getCurve(({ oid }) => oid === BRAINPOOL_P256_OID);
+function deriveDevKey(label: string, curveOid: string): DevKey {
+  const curve = getCurve(({ oid }) => oid === curveOid);
   const privateKey = curve.Fn.create(bytesToNumberBE(sha256(encodeLatin1(label))));
   return {
     privateKey,
     publicKeyInfo: encodeSequence(
-      encodeOidSequence(KEY_OID.ec, encodeOid(BRAINPOOL_P256_OID)),
+      encodeOidSequence(KEY_OID.ec, encodeOid(curveOid)),
       encodeBitString(curve.BASE.multiply(privateKey).toBytes(false)),
     ),
     algorithm: encodeOidSequence(ECDSA_SHA256_OID),

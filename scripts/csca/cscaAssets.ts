@@ -31,7 +31,7 @@ export function computeFingerprint(bytes: Uint8Array): string {
 }
 
 /** Returns null when `directory` has no certificate file. */
-export function readCscaAssets(directory: string): CertificateList | null {
+function readCscaAssets(directory: string): CertificateList | null {
   if (!existsSync(path.join(directory, CERTIFICATES_FILE))) return null;
   const cscaSet = readJson(path.join(directory, CERTIFICATES_FILE)) as CscaSet;
   const { date } = readJson(path.join(directory, SUMMARY_FILE)) as CscaSummary;

@@ -48,10 +48,13 @@ export async function executeCommand(channel: Channel, command: Command): Promis
 }
 
 async function exchangeApdu(transceive: Transceive, command: Command): Promise<Response> {
-  const bytes = await transceive(encodeCommand(command)).catch((error: unknown) => {
+  let bytes: Uint8Array;
+  try {
+    bytes = await transceive(encodeCommand(command));
+  } catch (error) {
     // Callers treat every other error class as the chip's fault, and may fall back.
     throw error instanceof ChipError ? error : new ChipError('connectionLost', 'transceive failed');
-  });
+  }
   if (bytes.length < STATUS_LENGTH) {
     throw new ChipError('connectionLost', `response of ${bytes.length} bytes has no status word`);
   }

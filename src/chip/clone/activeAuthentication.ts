@@ -17,7 +17,7 @@ import { DATA_GROUP } from '../files/fileIds';
 import { parseDataGroup14 } from '../files/securityInfos';
 import { tryOrNull } from '../tryOrNull';
 
-export const ACTIVE_AUTHENTICATION_OID = '2.23.136.1.1.5';
+const ACTIVE_AUTHENTICATION_OID = '2.23.136.1.1.5';
 
 const CHALLENGE_LENGTH = 8;
 // The most that fits a short response under 3DES secure messaging.

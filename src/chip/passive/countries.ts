@@ -2,6 +2,9 @@ import { alpha2ToAlpha3, alpha3ToAlpha2 } from 'i18n-iso-countries';
 
 // MRZ issuer codes whose CSCA does not have, or need not have, the matching ISO 3166 code.
 const CSCA_COUNTRIES_BY_ISSUER: Record<string, string[]> = {
+  // The Bermudan and British CSCAs have one operator and certify each other.
+  BMU: ['BM', 'GB'],
+  GBR: ['GB', 'BM'],
   D: ['DE'],
   EUE: ['EU'],
   HKG: ['HK', 'CN'],
