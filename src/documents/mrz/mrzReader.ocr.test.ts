@@ -148,6 +148,14 @@ test.each([
   expect(readTwice(lines).docNumber).toBe(docNumber);
 });
 
+test('does not turn a series letter into a digit to make an altered number pass', () => {
+  const { checks } = readTwice([
+    'P<MYSWREN<<ADA<<<<',
+    'A513041822MYS9403154M2808082940315105927<<20',
+  ]);
+  expect(checks).toContainEqual({ id: 'checkDigits', status: 'fail' });
+});
+
 test('does not pass when OCR stops before the composite check digit', () => {
   const { checks } = readTwice([NAME_LINE, DATA_LINE.slice(0, -4)]);
   expect(checks).toContainEqual({ id: 'checkDigits', status: 'unknown' });

@@ -171,9 +171,12 @@ describe('names', () => {
     expect(readFrames(frame, frame).document.givenName).toBe('IMOGEN ROSE');
   });
 
-  test('an accent in the printed name removes no letter', () => {
-    const frame = ['Given names IMOGEN ROSÉ', ...PASSPORT];
-    expect(readFrames(frame, frame).document.givenName).toBe('IMOGEN ROSE');
+  test.each([
+    ['Given names IMOGEN ROSÉ', 'ROSE'],
+    ['09 MAR 2022', 'MARK'],
+  ])('the printed text "%s" removes no letter from %s', (printedLine, name) => {
+    const frame = [printedLine, ...editPassport('ROSE', name)];
+    expect(readFrames(frame, frame).document.givenName).toBe(`IMOGEN ${name}`);
   });
 });
 

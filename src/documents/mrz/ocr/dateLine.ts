@@ -1,7 +1,7 @@
 import { hasValidCheckDigit } from '../checkDigit';
 import { isDateField } from '../dateFields';
 import { LINE_WIDTHS, type MrzFields } from '../layouts';
-import { convertToDigits } from './homoglyphs';
+import { convertToDateCharacters } from './homoglyphs';
 import { repairState } from './repairState';
 import type { Row, RowMatch } from './rows';
 import { countTrue, findBest } from './scoring';
@@ -27,8 +27,8 @@ const MIN_EVIDENCE_COUNT = 4;
 
 /** Anchors on the birth date, sex and expiry, because OCR does not preserve the line length. */
 export function parseDateLine({ text }: Row): DateLine | null {
-  if (!/\d{3}/.test(text)) return null;
-  const digits = convertToDigits(text);
+  if (!/\d{2}/.test(text)) return null;
+  const digits = convertToDateCharacters(text);
   const candidates = [...PRINTED_OFFSETS, ...SHIFTED_OFFSETS].flatMap(
     (offset) => parseAtOffset(text, digits, offset) ?? [],
   );
@@ -54,7 +54,7 @@ function parseAtOffset(text: string, digits: string, offset: number): DateLine |
   if (/\d/.test(sex) && nationality === '') return null;
   const evidenceCount =
     dates.length +
-    countTrue([...dates.map(hasValidCheckDigit), nationality !== '', /[MF<]/.test(sex)]);
+    countTrue([...dates.map(hasValidCheckDigit), nationality !== '', /[MFXH<]/.test(sex)]);
   if (evidenceCount < MIN_EVIDENCE_COUNT) return null;
 
   const tail = text.slice(isTd1 ? end + 3 : end);

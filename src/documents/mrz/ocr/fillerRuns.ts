@@ -2,7 +2,7 @@ import { findBest } from './scoring';
 
 const FILLER_RUN = /[<a-z][<KSCEa-z]*[<a-z]|</g;
 
-// A field that is all fillers, a run after two intact fillers, and a run after one.
+// The alternatives: a field of only fillers, a run after two intact fillers, a run after one.
 const TRAILING_FILLER_RUN =
   /^[KSCEXR456]{0,2}[<KSE][<KSCEXRa-z456]{5,}$|<<[<A-Za-z0456]*$|[<a-z][<KSCEa-z]*$/;
 

@@ -8,6 +8,7 @@ const MIN_MRZ_LIKE_LENGTH = 15;
 
 const FILLER_HOMOGLYPHS = /[‹＜\u2329\u3008]/g;
 const FILLER_RUN = /[A-Z0-9]{2}(<<[A-Z0-9]|<<<)/;
+const ORDINARY_WORDS = /[a-z]{4}|^[A-Z]+( [A-Z]+)+$/;
 const ONE_LINE_LICENCE = /^D1[A-Z]{3}\d[A-Z0-9<]{23}\d$/;
 
 /** Splits strings at line breaks. Drops overlong lines, and every line of an oversized frame. */
@@ -20,12 +21,12 @@ export function splitLines(strings: readonly string[]): string[] {
   return lines.filter((line) => line.length <= MAX_LINE_LENGTH);
 }
 
-/** Keeps lines with a filler or a run of digits, and their upper-case neighbours. */
+/** Keeps lines with a filler or a run of digits, and neighbours that could be their fragments. */
 export function selectCandidateLines(lines: readonly string[]): string[] {
   const hasMrzText = lines.map((line) => /<|\d{7}/.test(removeSpaces(normalizeFillers(line))));
   const candidates = lines.filter((line, index) => {
     const isNeighbour = hasMrzText[index - 1] === true || hasMrzText[index + 1] === true;
-    return hasMrzText[index] === true || (isNeighbour && !/[a-z]{4}/.test(line));
+    return hasMrzText[index] === true || (isNeighbour && !ORDINARY_WORDS.test(line));
   });
   // The MRZ is at the bottom of a document.
   return candidates.slice(-MAX_CANDIDATE_COUNT);

@@ -34,6 +34,11 @@ export function convertToDigits(text: string): string {
   return text.replace(/[A-Za-z]/g, (letter) => DIGITS_BY_LETTER[letter]?.[0] ?? letter);
 }
 
+/** For dates, whose unknown parts are fillers. */
+export function convertToDateCharacters(text: string): string {
+  return convertToDigits(text).replace(/K/gi, '<');
+}
+
 /** For columns that hold only letters. */
 export function convertToLetters(text: string): string {
   return text.replace(/\d/g, (digit) => LETTERS_BY_DIGIT.charAt(Number(digit))).toUpperCase();

@@ -3,22 +3,20 @@ import { isListedState } from '../stateCodes';
 import { parseHeader } from './header';
 import { convertToLetters } from './homoglyphs';
 import { removeSpaces } from './normalizeLines';
-import { trimName } from './trimName';
 import { type Row, type RowMatch, scoreRowWidth } from './rows';
+import { trimName } from './trimName';
 
 interface NameLine<FieldName extends keyof MrzFields> extends RowMatch {
   fields: Pick<MrzFields, FieldName>;
 }
 
-const NAME_SEPARATOR = /[A-Z]{2}<<[A-Z]{2}/;
-
 /** Parses the third line of TD1. */
 export function parseNameLine(row: Row): NameLine<'name'> | null {
-  if (!isNameText(row.text)) return null;
+  if (!isNameRow(row, 0)) return null;
   return {
     fields: { name: convertToLetters(trimName(restoreSeparators(row, 0, LINE_WIDTHS.td1))) },
     score: scoreNameRow(row, LINE_WIDTHS.td1),
-    isComplete: NAME_SEPARATOR.test(trimName(row.text)),
+    isComplete: hasNameSeparator(row.text),
   };
 }
 
@@ -28,7 +26,7 @@ export function parseHeaderLine(
   nationality: string,
 ): NameLine<'documentCode' | 'issuer' | 'name'> | null {
   const header = parseHeader(row.text, nationality);
-  if (header === null || !isNameText(row.text.slice(header.length))) return null;
+  if (header === null || !isNameRow(row, header.length)) return null;
   const { documentCode, issuer } = header;
   if (!isListedState(issuer) && !row.text.includes('<<')) return null;
   const width = documentCode.startsWith('P') ? LINE_WIDTHS.td3 : LINE_WIDTHS.td2;
@@ -39,18 +37,22 @@ export function parseHeaderLine(
   return {
     fields: { documentCode, issuer, name },
     score: header.score + scoreNameRow(row, width),
-    isComplete: isListedState(issuer) && NAME_SEPARATOR.test(nameText),
+    isComplete: isListedState(issuer) && hasNameSeparator(nameText),
   };
 }
 
+export function hasNameSeparator(text: string): boolean {
+  return /[A-Z]{2}<<[A-Z]{2}/.test(trimName(text));
+}
+
 /** A name has letters before its trailing filler run, and no number. */
-function isNameText(text: string): boolean {
-  const name = trimName(text);
+function isNameRow({ text }: Row, headerLength: number): boolean {
+  const name = trimName(text.slice(headerLength));
   return /[A-Za-z]{2}/.test(name) && !/\d{3}/.test(name) && text.includes('<');
 }
 
 function scoreNameRow(row: Row, width: number): number {
-  return scoreRowWidth(row, width) + (NAME_SEPARATOR.test(row.text) ? 1 : 0);
+  return scoreRowWidth(row, width) + (hasNameSeparator(row.text) ? 1 : 0);
 }
 
 /** Returns the text after the header. A space stands for a filler only if the row lacks one. */

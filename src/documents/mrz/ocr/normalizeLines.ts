@@ -1,17 +1,19 @@
 import { LINE_WIDTHS } from '../layouts';
-import { findBest } from './scoring';
 import { convertToAscii } from './convertToAscii';
+import { findBest } from './scoring';
 
 const MIN_CONCATENATED_LENGTH = 56;
-// In the document code, or in the sex column between the dates.
-const ONE_COLUMN_GUILLEMET = /(^[A-Z]|\d{7}(?=«\d{7}))«/;
+// In the document code, in the sex column, or between two words of a surname.
+const ONE_COLUMN_GUILLEMET = /(^[A-Z]|\d{7}(?=«\d{7})|[A-Z]{4}(?=«[A-Z]+<<[A-Z]))«/g;
 
 const WIDTHS = Object.values(LINE_WIDTHS);
-const LINE_PATTERNS_BY_MRZ_LENGTH: Record<number, RegExp> = {
-  90: /.{30}/g,
-  72: /.{36}/g,
-  88: /.{44}/g,
-};
+const CONCATENATED_LAYOUTS = [
+  /^([PV].{43})(.{44})$/i,
+  /^([^P].{35})(.{36})$/i,
+  /^([^PV].{29})(.{30})(.{30})$/i,
+];
+// A filler run before data, or a composite check digit before a name.
+const POSSIBLE_LINE_END = /<{3,}(?=\w{3})|\d(?=[A-Z]{2,}<+[A-Z]{2})/g;
 
 /** Returns distinct lines of letters, digits, fillers and spaces. Case is kept as evidence. */
 export function normalizeLines(lines: readonly string[]): string[] {
@@ -51,9 +53,8 @@ function expandGuillemets(lines: readonly string[]): string[] {
 function splitConcatenatedLines(line: string): string[] {
   const text = removeSpaces(line);
   if (text.length < MIN_CONCATENATED_LENGTH) return [line];
-  const linePattern = LINE_PATTERNS_BY_MRZ_LENGTH[text.length];
-  if (linePattern !== undefined) return text.match(linePattern) ?? [];
-  return line.replace(/<{3,}(?=\w{3})/g, '$& ').split(' ');
+  const match = CONCATENATED_LAYOUTS.map((pattern) => pattern.exec(text)).find(Boolean);
+  return match?.slice(1) ?? line.replace(POSSIBLE_LINE_END, '$& ').split(' ');
 }
 
 export function isStandardWidth(length: number): boolean {

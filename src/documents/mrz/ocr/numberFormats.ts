@@ -4,36 +4,42 @@ import { convertToDigits, convertToLetters, isReadingOf } from './homoglyphs';
 // number in another format is read as printed. `#` is a digit, `a` a letter and `?` either.
 const NUMBER_FORMATS: Record<string, string[]> = {
   AUS: ['aa#######'],
+  AUT: ['########<', 'aa#######', 'U#######<'],
+  BEL: ['#########', 'aa######<'],
   BRA: ['aa######<'],
   CAN: ['a######aa', 'aa######<'],
   CHE: ['a#######<'],
-  CHN: ['E########', 'Ea#######'],
+  CHN: ['Ea#######', 'E########'],
+  CZE: ['#########', '########<'],
   'D<<': ['C????????', 'L????????', 'a#######<'],
   ESP: ['aaa######'],
   FIN: ['aa#######', '#########'],
   FRA: ['##aa#####'],
+  GBR: ['#########'],
   IND: ['a#######<'],
-  IRL: ['aa#######'],
+  IRL: ['aa#######', 'C########'],
   ITA: ['Ca#####aa', 'aa#######'],
   JPN: ['aa#######'],
   KOR: ['M###a####'],
   MEX: ['G########', 'N########'],
   POL: ['aaa######', 'aa#######'],
+  PRT: ['#########', 'aa######<'],
   ROU: ['aa######<', '#########'],
+  SWE: ['########<', 'aa#######'],
   TUR: ['a##a#####', 'U########'],
   USA: ['A########', 'C########', '#########'],
 };
-const DEFAULT_FORMATS = ['#########', '########<'];
 
-/** Converts the homoglyphs in `columns` once for each format of `issuer` that they can match. */
+/** Converts homoglyphs once for each format of `issuer`, unless `columns` already has a format. */
 export function applyNumberFormats(columns: string, issuer: string): string[] {
-  return (NUMBER_FORMATS[issuer] ?? DEFAULT_FORMATS)
+  const numbers = (NUMBER_FORMATS[issuer] ?? [])
     .filter((format) => format.length === columns.length)
     .map((format) =>
       Array.from(columns, (glyph, index) => applySymbol(glyph, format.charAt(index))),
     )
     .filter((characters) => !characters.includes(undefined))
     .map((characters) => characters.join(''));
+  return numbers.includes(columns) ? [columns] : numbers;
 }
 
 export function hasKnownFormat(columns: string, issuer: string): boolean {

@@ -1,7 +1,7 @@
 import { EMPTY_FIELDS, FIELD_WIDTHS, type MrzFields } from '../layouts';
 import { type DateLine, parseDateLine } from './dateLine';
 import { fitToWidth } from './fillerRuns';
-import { isMrzLike, selectCandidateLines } from './frameLines';
+import { selectCandidateLines } from './frameLines';
 import { parseHeaderLine, parseNameLine } from './nameLine';
 import { normalizeLines } from './normalizeLines';
 import { readFrenchLegacyCard } from './readFrenchLegacyCard';
@@ -32,7 +32,8 @@ export function readFrame(lines: readonly string[]): Reading | null {
 }
 
 function listPrintedWords(lines: readonly string[]): string[] {
-  const printedText = lines.filter((line) => !line.includes('<') && !isMrzLike(line)).join(' ');
+  // Lines with digits are left out, or the month MAR would shorten the name MARK.
+  const printedText = lines.filter((line) => !/[\d<«]/.test(line)).join(' ');
   return (printedText.match(/[A-ZÀ-ž]{2,}/g) ?? []).slice(-MAX_PRINTED_WORD_COUNT);
 }
 

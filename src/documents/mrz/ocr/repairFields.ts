@@ -1,14 +1,18 @@
 import type { MrzFields } from '../layouts';
+import { hasValidNumber } from '../numberField';
 import { hasValidComposite } from '../verifyCheckDigits';
 import { repairTrailingFillers } from './fillerRuns';
-import { convertToDigits } from './homoglyphs';
+import { convertToDateCharacters, convertToDigits } from './homoglyphs';
 import { repairNumber } from './repairNumber';
+
+const LETTERS_AMONG_DIGITS = /[OI]*\d(?:[OISB\d]*\d)?[OI]*/gi;
 
 /** Converts homoglyphs by column. No digit of a number or date is replaced with another digit. */
 export function repairFields(glyphs: MrzFields): MrzFields {
-  // Optional data may hold any character, so it stays as read when the composite confirms it.
+  // Optional data may hold any character, so it stays as read when the check digits confirm it.
   const asRead = applyRepairs(glyphs, (field) => field);
-  return hasValidComposite(asRead) ? asRead : applyRepairs(glyphs, repairOptionalData);
+  const isValid = hasValidComposite(asRead) && hasValidNumber(asRead);
+  return isValid ? asRead : applyRepairs(glyphs, repairOptionalData);
 }
 
 function applyRepairs(glyphs: MrzFields, repairData: (field: string) => string): MrzFields {
@@ -18,8 +22,8 @@ function applyRepairs(glyphs: MrzFields, repairData: (field: string) => string):
       : repairData(glyphs.optionalData);
   const fields = {
     ...glyphs,
-    birthDate: convertToDigits(glyphs.birthDate),
-    expiryDate: convertToDigits(glyphs.expiryDate),
+    birthDate: convertToDateCharacters(glyphs.birthDate),
+    expiryDate: convertToDateCharacters(glyphs.expiryDate),
     optionalData: optionalData.toUpperCase(),
     secondOptionalData: repairData(glyphs.secondOptionalData).toUpperCase(),
     compositeCheckDigit: convertToDigits(glyphs.compositeCheckDigit),
@@ -28,7 +32,7 @@ function applyRepairs(glyphs: MrzFields, repairData: (field: string) => string):
 }
 
 function repairOptionalData(field: string): string {
-  return repairTrailingFillers(field).replace(/\d[OISB]+(?=\d)/gi, convertToDigits);
+  return repairTrailingFillers(field).replace(LETTERS_AMONG_DIGITS, convertToDigits);
 }
 
 /** After blank data, a letter in the check column is a misread filler or zero. */

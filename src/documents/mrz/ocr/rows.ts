@@ -1,5 +1,5 @@
 import { isStandardWidth, removeSpaces } from './normalizeLines';
-import { countTrue, findBest } from './scoring';
+import { findBest } from './scoring';
 
 /** A candidate for one printed line of the MRZ: one OCR line, or several joined. */
 export interface Row {
@@ -67,8 +67,8 @@ export function selectRow<Line extends RowMatch>(
 
 /** Scores from 0 to 2 the evidence that `row` is a whole line of `width` columns. */
 export function scoreRowWidth({ text }: Row, width: number): number {
-  const hasLineEnd = Math.abs(text.length - width) <= 1 || text.includes('<<<');
-  return countTrue([hasLineEnd, text.length === width]);
+  if (text.length === width) return 2;
+  return text.includes('<<<') ? 1 : 0;
 }
 
 function joinRows(left: Row, right: Row): Row {

@@ -2,6 +2,7 @@ import { FIELD_WIDTHS, LINE_WIDTHS, type MrzFields } from '../layouts';
 import { isListedState } from '../stateCodes';
 import { fitToWidth } from './fillerRuns';
 import { parseHeader } from './header';
+import { hasNameSeparator } from './nameLine';
 import { type Row, type RowMatch, scoreRowWidth } from './rows';
 
 interface Td1FirstLine extends RowMatch {
@@ -22,7 +23,13 @@ export function parseTd1FirstLine(row: Row, nationality: string): Td1FirstLine |
   // Without a listed issuer, only digits and fillers distinguish the row from other text.
   if (!isListedState(issuer) && !/\d{3}.*</.test(text)) return null;
 
-  const optionalData = fitToWidth(text.slice(WIDTHS.number), WIDTHS.optionalData);
+  const optionalText = text.slice(WIDTHS.number);
+  if (hasNameSeparator(optionalText)) return null;
+  // When OCR drops the trailing run, a short run inside the data must keep its length.
+  const optionalData = fitToWidth(
+    optionalText.includes('<<<') ? optionalText : optionalText.padEnd(WIDTHS.optionalData, '<'),
+    WIDTHS.optionalData,
+  );
   return {
     fields: { documentCode, issuer, number, optionalData },
     score: header.score + scoreRowWidth(row, LINE_WIDTHS.td1),

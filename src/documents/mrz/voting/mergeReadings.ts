@@ -16,7 +16,11 @@ export function mergeReadings(readings: readonly Reading[]): MrzFields | null {
   const number = electNumber(readings);
   // Only frames with that number supply values, so a twin's frames contribute no name or date.
   const sources = readings.filter((reading) => showsNumber(reading, number));
-  const numberFields = sources.find(({ fields }) => getFullNumber(fields) === number)?.fields;
+  const numberFields = findBest(
+    sources.map(({ fields }) => fields).filter((fields) => getFullNumber(fields) === number),
+    // Without the first line, a frame's layout is a guess.
+    ({ documentCode }) => documentCode.length,
+  );
   const printedWords = sources.flatMap((reading) => reading.printedWords);
   const name = electName(listValues(sources, 'name'), printedWords);
   if (number === '' || numberFields === undefined || name === '') return null;
