@@ -7,7 +7,7 @@ import { SELECT_MODE } from '../apdu/commandBuilders';
 
 const DG2 = 0x0102;
 
-/** Resolves to the signature status, which is valid only if every byte was read, or the error code. */
+/** Resolves to the error code or the signature status. Only an exact read is valid. */
 function tryRead(overrides) {
   return checkFixtureChip('bacOnly', overrides).then(
     ({ outcome }) => outcome.status,

@@ -9,7 +9,7 @@ import { verifySignature } from '../crypto/verifySignature';
 import { tryOrNull } from '../tryOrNull';
 import { ATTRIBUTE_OID, readAttribute, type SignedData } from './signedData';
 
-/** Verifies the content under the embedded signer's key. It does not establish trust in that key. */
+/** Verifies the content under the embedded signer's key, without establishing trust in it. */
 export function verifySignedData(signedData: SignedData): Verification {
   const { content, contentType, signedAttributes } = signedData;
   const hash = tryOrNull(() => parseHash(signedData.digestAlgorithm));

@@ -19,7 +19,7 @@ export function extractFaceImage(dataGroup2: Uint8Array): Uint8Array {
   const record = findByTag(template.children, FACE_TAG.iso19794Record)?.value;
   if (!record) return getDescendant(template, ...ISO_39794_IMAGE_PATH).value;
 
-  // The record's own lengths and dimensions are ignored: UK and New Zealand passports misstate them.
+  // The record's own lengths are ignored: UK and New Zealand passports misstate them.
   const pointCount = createDataView(record).getUint16(FEATURE_POINT_COUNT_OFFSET);
   const pointsEnd = RECORD_HEADER_LENGTH + FACE_BLOCK_LENGTH + pointCount * FEATURE_POINT_LENGTH;
   return record.subarray(pointsEnd + IMAGE_BLOCK_LENGTH);
