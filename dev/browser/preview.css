@@ -62,10 +62,8 @@ div[style*='safe-area-inset'] {
   --tab-icon: var(--tab-icon-4);
 }
 
-/* As on iOS, a tab's bottom inset lies behind the bar. */
 [role='tabpanel'] {
   min-height: 0;
-  margin-bottom: -34px;
   outline: none;
 }
 
@@ -77,10 +75,6 @@ div[style*='safe-area-inset'] {
 
   [role='tablist'][aria-label='Main'] {
     --home-bar-height: 4px;
-  }
-
-  [role='tabpanel'] {
-    margin-bottom: 0;
   }
 }
 

@@ -37,7 +37,7 @@ export function MessageState({
           {message}
         </AppText>
       </View>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -50,5 +50,6 @@ export function ErrorState(props: MessageStateProps): ReactNode {
 
 const styles = StyleSheet.create({
   state: { gap: SPACING.gutter, paddingVertical: SPACING.gutter },
+  actions: { gap: SPACING.sm, minWidth: 170, maxWidth: '100%' },
   text: { gap: SPACING.sm, width: '100%', maxWidth: 340 },
 });

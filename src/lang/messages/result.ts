@@ -39,7 +39,7 @@ const en = {
   earlierVisits: (count: number) => `Admitted on ${formatEnglishCount(count, 'earlier night')}`,
   birthday: 'Birthday today',
   reachesLimit: (ageLimit: number, date: string) => `Turns ${ageLimit} on ${date}`,
-  verticalCard: 'Issued before age 21: the card should be vertical',
+  verticalCard: 'Issued before 21: card should be vertical',
   matchFace: 'Match the face and name to the document.',
   admit: 'Admit',
   holdToAdmit: 'Hold to admit',

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,13 +20,13 @@ const OUTCOME_ICONS: Record<Outcome, { name: IconName; color: ColorRole }> = {
   pending: { name: 'help', color: 'caution' },
 };
 
-export function RecordRow({
-  record,
-  onDelete,
-}: {
+interface RecordRowProps {
   record: ScanRecord;
+  onPress?: () => void;
   onDelete: () => void;
-}): ReactNode {
+}
+
+export function RecordRow({ record, onPress, onDelete }: RecordRowProps): ReactNode {
   const { messages, formatTime } = useLocalization();
   const initials = formatInitials(record.initials);
   const outcome = describeOutcome(messages, record);
@@ -39,7 +38,7 @@ export function RecordRow({
       aria-label={[initials, age, getHeadline(messages, record), outcome, time].join(', ')}
       accessibilityActions={[{ name: 'delete', label: messages.common.delete }]}
       onAccessibilityAction={onDelete}
-      onPress={() => router.navigate(`/record/${record.id}`)}
+      onPress={onPress}
       fill="card"
       style={[layout.row, styles.row]}
     >

@@ -1,4 +1,5 @@
-import { memo, type ReactNode, useRef } from 'react';
+import { router } from 'expo-router';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -24,6 +25,8 @@ export const SwipeableRecordRow = memo(function SwipeableRecordRow({
 }: SwipeableRecordRowProps): ReactNode {
   const { common } = useMessages();
   const rowRef = useRef<SwipeableMethods>(null);
+  // The release that ends a swipe is not a tap.
+  const [isSwiped, setIsSwiped] = useState(false);
   const deleteRecord = useDeleteRecord(record.id);
 
   // Screen readers reach the same action through the row.
@@ -45,9 +48,15 @@ export const SwipeableRecordRow = memo(function SwipeableRecordRow({
       ref={rowRef}
       overshootRight={false}
       onSwipeableWillOpen={() => onOpen(rowRef.current)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={renderDeleteButton}
     >
-      <RecordRow record={record} onDelete={deleteRecord} />
+      <RecordRow
+        record={record}
+        onPress={isSwiped ? undefined : () => router.navigate(`/record/${record.id}`)}
+        onDelete={deleteRecord}
+      />
     </Swipeable>
   );
 });

@@ -10,6 +10,7 @@ import {
   type RuleFieldProps,
 } from '@/components/ruleFields';
 import { useMessages } from '@/contexts/LocalizationContext';
+import { SPACING } from '@/theme';
 
 interface RulesStepProps extends RuleFieldProps {
   /** The stored rules were corrupt, so the manager confirms the cutoff hour too. */
@@ -20,7 +21,7 @@ export function RulesStep({ isRecovery, ...fieldProps }: RulesStepProps): ReactN
   const { common, onboarding } = useMessages();
   return (
     <>
-      <AppText variant="title" role="heading">
+      <AppText variant="title" role="heading" style={{ marginVertical: SPACING.sm }}>
         {onboarding.rulesTitle}
       </AppText>
       {isRecovery && (

@@ -46,5 +46,5 @@ export function PaywallPitch({ children: plans }: { children: ReactNode }): Reac
 
 const styles = StyleSheet.create({
   introduction: { maxWidth: 300 },
-  benefits: { alignSelf: 'center', maxWidth: '100%', gap: SPACING.sm, paddingBottom: SPACING.xs },
+  benefits: { alignSelf: 'center', maxWidth: '100%', gap: SPACING.sm, paddingVertical: SPACING.sm },
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FullScreen } from '@/components/FullScreen';
@@ -10,13 +10,12 @@ import { MessageState } from '@/components/MessageState';
 import { StoreNotice } from '@/components/StoreNotice';
 import { useIsSubscribed } from '@/contexts/allowanceStore';
 import { useMessages } from '@/contexts/LocalizationContext';
-import { usePalette } from '@/contexts/PaletteContext';
 import { useAnnouncement } from '@/contexts/useAnnouncement';
 import { useStoreRequest } from '@/contexts/useStoreRequest';
 import type { Plan } from '@/services';
 
 import { PaywallPitch } from './PaywallPitch';
-import { PlanOption } from './PlanOption';
+import { PlanOption, PlanPlaceholders } from './PlanOption';
 import { PlanTerms } from './PlanTerms';
 import { usePlansQuery } from './usePlansQuery';
 
@@ -39,7 +38,6 @@ function SubscribedState(): ReactNode {
 
 function PlanOffer(): ReactNode {
   const { common, paywall } = useMessages();
-  const palette = usePalette();
   const request = useStoreRequest();
   const plansQuery = usePlansQuery();
   const [selectedPeriod, setSelectedPeriod] = useState<Plan['period']>('year');
@@ -83,14 +81,8 @@ function PlanOffer(): ReactNode {
       }
     >
       <PaywallPitch>
-        {plansQuery.isPending && (
-          <ActivityIndicator
-            aria-label={common.loading}
-            color={palette.secondary}
-            style={layout.grow}
-          />
-        )}
         <View role="radiogroup" style={layout.tileColumn}>
+          {plansQuery.isPending && <PlanPlaceholders />}
           {plans.map((plan) => (
             <PlanOption
               key={plan.id}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
-import { PressableSurface } from '@/components/Surface';
+import { PressableSurface, Surface } from '@/components/Surface';
 import { useMessages } from '@/contexts/LocalizationContext';
 import { usePalette } from '@/contexts/PaletteContext';
 import type { Plan } from '@/services';
@@ -54,6 +54,16 @@ export function PlanOption({ plan, isSelected, isDisabled, onSelect }: PlanOptio
   );
 }
 
+/** Holds the plans' space while the store answers. */
+export function PlanPlaceholders(): ReactNode {
+  return (
+    <View accessible aria-label={useMessages().common.loading} style={layout.tileColumn}>
+      <Surface style={styles.placeholder} />
+      <Surface style={styles.placeholder} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   option: {
     borderWidth: 2,
@@ -61,5 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  placeholder: { height: 70, borderRadius: RADII.card },
   price: { alignItems: 'flex-end', maxWidth: '48%' },
 });

@@ -9,6 +9,9 @@ import { Card } from '@/components/Surface';
 import { PaletteContext } from '@/contexts/PaletteContext';
 import { BANNER_PALETTE, type ColorRole, SPACING } from '@/theme';
 
+// A long note must not push the other banners out of view. The entry's own screen shows all of it.
+const MAX_DETAIL_LINE_COUNT = 8;
+
 interface BannerProps {
   icon: IconName;
   iconColor: ColorRole;
@@ -41,7 +44,9 @@ export function Banner({
           <AppText variant="banner" color={portrait ? iconColor : 'text'}>
             {title}
           </AppText>
-          <AppText variant="detail">{detail}</AppText>
+          <AppText variant="detail" numberOfLines={MAX_DETAIL_LINE_COUNT}>
+            {detail}
+          </AppText>
           {caption !== undefined && (
             <AppText variant="caption" color="secondary">
               {caption}

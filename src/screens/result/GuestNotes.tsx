@@ -48,7 +48,7 @@ function listGuestNotes(
     notes.push({ icon: 'time', text: result.earlierVisits(guest.earlierVisitCount) });
   }
   if (document.under21Layout === true) {
-    notes.push({ icon: 'tablet-portrait-outline', text: result.verticalCard });
+    notes.push({ icon: 'id-card', text: result.verticalCard });
   }
   return notes;
 }
