@@ -56,7 +56,7 @@ function restrictLayerImports(directory, layerIndex) {
 }
 
 module.exports = defineConfig(
-  globalIgnores(['build/', 'ios/', 'android/', '**/.expo/', '**/expo-env.d.ts']),
+  globalIgnores(['build/', 'dev/dist/', 'ios/', 'android/', '**/.expo/', '**/expo-env.d.ts']),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
