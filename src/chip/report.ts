@@ -5,7 +5,7 @@ export type ChipProgress =
   /** `fraction` runs from 0 to 1 over all files and never decreases. */
   | { stage: 'reading'; fraction: number };
 
-export type InvalidCause =
+type InvalidCause =
   /** A data group hash differs, or a mandatory group is not signed. */
   | 'dataAltered'
   /** The SOD signature or the signer certificate's signature is wrong. */
@@ -16,7 +16,7 @@ export type InvalidCause =
   /** Active or Chip Authentication failed, or its signed key file was removed. */
   | 'cloned';
 
-export type UnknownCause =
+type UnknownCause =
   | 'issuerUnknown'
   /** An unsupported algorithm, an unparsable structure or an implausible signing time. */
   | 'unverifiable'

@@ -16,7 +16,7 @@ export const useSettingsStore = create<Settings>(() => ({
   preferences: DEFAULT_PREFERENCES,
 }));
 
-/** For screens behind the onboarding guard. */
+/** For routes, which are mounted only after onboarding. */
 export function useDoorRules(): DoorRules {
   const rules = useSettingsStore((settings) => settings.rules);
   if (rules === null) throw new Error('useDoorRules requires completed onboarding');

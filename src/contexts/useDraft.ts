@@ -1,6 +1,5 @@
 import { router, usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import { useMessages } from './LocalizationContext';
 import { useDialogs } from './useDialogs';
@@ -19,7 +18,8 @@ export function useDraft<Value extends object>(savedValue: Value): Draft<Value> 
   const { requestConfirmation } = useDialogs();
   const [edits, setEdits] = useState<Partial<Value>>({});
   const draft = { ...savedValue, ...edits };
-  const hasChanges = !shallow(draft, savedValue);
+  const editedKeys = Object.keys(edits) as (keyof Value)[];
+  const hasChanges = editedKeys.some((key) => edits[key] !== savedValue[key]);
 
   const allowRemoval = usePreventRemove(hasChanges, ({ repeat: repeatNavigation }) => {
     void requestConfirmation(common.discardChanges).then((isConfirmed) => {

@@ -6,14 +6,18 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { useSettingsStore } from '@/contexts/settingsStore';
 import { StorageContext } from '@/contexts/StorageContext';
 import { FONT_FILES } from '@/theme';
 
+import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { AppearanceProvider } from './AppearanceProvider';
 import { AppStack } from './AppStack';
 import { PinPrompt } from './PinPrompt';
 import { StartupFailureScreen } from './StartupFailureScreen';
 import { useClockUpdates } from './useClockUpdates';
+import { useEntitlementUpdates } from './useEntitlementUpdates';
+import { useRetention } from './useRetention';
 import { useStartup } from './useStartup';
 
 export function AppRoot(): ReactNode {
@@ -40,7 +44,7 @@ export function AppRoot(): ReactNode {
         ) : (
           <StorageContext value={startup.storage}>
             <QueryClientProvider client={queryClient}>
-              <AppStack />
+              <AppContent />
               <PinPrompt />
             </QueryClientProvider>
           </StorageContext>
@@ -48,6 +52,14 @@ export function AppRoot(): ReactNode {
       </AppearanceProvider>
     </GestureHandlerRootView>
   );
+}
+
+/** No route is mounted before the door rules are chosen, so no link can skip onboarding. */
+function AppContent(): ReactNode {
+  const isOnboarded = useSettingsStore(({ rules }) => rules !== null);
+  useRetention();
+  useEntitlementUpdates();
+  return isOnboarded ? <AppStack /> : <OnboardingScreen />;
 }
 
 function createQueryClient(): QueryClient {
