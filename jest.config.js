@@ -18,12 +18,15 @@ module.exports = {
       displayName: 'ios',
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/tests/faults/android/'],
     },
     {
       ...nativeProject,
       displayName: 'android',
       preset: 'jest-expo/android',
-      testMatch: ['<rootDir>/{src/device,tests/acceptance}/**/*.test.{ts,tsx}'],
+      testMatch: [
+        '<rootDir>/{src/device,tests/acceptance,tests/faults/android}/**/*.test.{ts,tsx}',
+      ],
     },
   ],
 };

@@ -6,11 +6,10 @@ import {
   pressControls,
   queryControl,
   scanSpecimen,
+  scanSpecimenAgain,
   SPECIMENS,
 } from '@tests/support/appDriver';
 import { createTestPhone } from '@tests/support/testPhone';
-
-const OUT_OF_VIEW_MS = 3200;
 
 test('1: on a fresh install with limit 21, a 20-year-old is red with age 20', async () => {
   const phone = await launchApp(createTestPhone(null));
@@ -51,9 +50,8 @@ test('5: a banned guest is red with the BANNED banner and the photo', async () =
   const phone = await launchApp();
   await scanSpecimen(phone, SPECIMENS.adult);
   await pressControls('Add to ban list', 'Ban and deny', 'Take photo');
-  await advanceTime(OUT_OF_VIEW_MS);
 
-  await scanSpecimen(phone, SPECIMENS.adult);
+  await scanSpecimenAgain(phone, SPECIMENS.adult);
 
   expect(getVerdict()).toBe('red');
   expect(screen.getByText('BANNED')).toBeVisible();

@@ -1,4 +1,5 @@
 import {
+  admitGuests,
   getPathname,
   launchApp,
   pressControls,
@@ -10,19 +11,14 @@ import { createTestPhone } from '@tests/support/testPhone';
 
 const { adult, birthday, canadian, idCard, passport, vip } = SPECIMENS;
 
-async function admitFiveGuests(phone) {
-  for (const specimen of [adult, birthday, canadian, idCard, passport]) {
-    await scanSpecimen(phone, specimen);
-    await pressControls('Admit');
-  }
-}
+const FIVE_GUESTS = [adult, birthday, canadian, idCard, passport];
 
 describe('7: after five free scans', () => {
   let phone;
 
   beforeEach(async () => {
     phone = await launchApp();
-    await admitFiveGuests(phone);
+    await admitGuests(phone, ...FIVE_GUESTS);
     await scanSpecimen(phone, vip);
   });
 
@@ -46,7 +42,7 @@ test('12: a valid cached entitlement allows unlimited scans in airplane mode', a
   await launchApp(phone);
   phone.billing.state.isReachable = false;
   await relaunchApp(phone);
-  await admitFiveGuests(phone);
+  await admitGuests(phone, ...FIVE_GUESTS);
 
   await scanSpecimen(phone, vip);
 

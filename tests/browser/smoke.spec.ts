@@ -39,6 +39,15 @@ test('the deny sheet records its reason', async ({ page }) => {
   await expect(page.getByText('Denied · Underage')).toBeVisible();
 });
 
+test('a swipe reveals a button that deletes the row', async ({ page }) => {
+  await page.goto('/?scenario=one-guest');
+  await preview.press('Log');
+  await preview.swipeLogRow(0);
+  await page.getByText('Delete').click();
+
+  await expect(page.getByText('No scans tonight.')).toBeVisible();
+});
+
 test('Delete all data empties the log', async ({ page }) => {
   await page.goto('/?scenario=ready');
   await preview.press('Log', 'Settings', 'Delete all data');

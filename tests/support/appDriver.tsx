@@ -1,4 +1,7 @@
 /** Drives the real routes as a user would. Timers are fake, so time passes only in these calls. */
+import './failOnConsoleOutput';
+import './hideInactiveTabs';
+
 import { FRAME_INTERVAL_MS } from '@dev/camera.fake';
 import { createSpecimens } from '@dev/specimens/specimens';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -11,6 +14,7 @@ import { START_TIME } from './storageServices';
 import { createTestPhone, type TestPhone } from './testPhone';
 
 const TAP_DELAY_MS = 400;
+const OUT_OF_VIEW_MS = 3000;
 // A render can start a query, whose result can start another.
 const SETTLE_ROUND_COUNT = 4;
 
@@ -20,6 +24,7 @@ let runningApp;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: START_TIME });
+  jest.clearAllMocks();
 });
 
 export async function launchApp(phone = createTestPhone(), initialUrl = '/') {
@@ -81,6 +86,25 @@ export async function holdInView(phone: TestPhone, specimen, frameCount = 2) {
 export async function scanSpecimen(phone: TestPhone, specimen) {
   await holdInView(phone, specimen);
   await advanceTime(TAP_DELAY_MS);
+}
+
+/** Waits until the previous document no longer counts as in view, then scans. */
+export async function scanSpecimenAgain(phone: TestPhone, specimen) {
+  await advanceTime(OUT_OF_VIEW_MS);
+  await scanSpecimen(phone, specimen);
+}
+
+export async function admitGuests(phone: TestPhone, ...specimens) {
+  for (const specimen of specimens) {
+    await scanSpecimen(phone, specimen);
+    await pressControls('Admit');
+  }
+}
+
+/** Fires `eventName` on the element with the accessibility label `label`. */
+export async function fireLabelledEvent(label: string | RegExp, eventName: string, event?) {
+  await fireEvent(screen.getByLabelText(label), eventName, event);
+  await advanceTime(0);
 }
 
 export function getVerdict(): string {

@@ -1,7 +1,14 @@
 const path = require('node:path');
 
-const ES_MODULE_PACKAGES = ['@noble', '@scure', '@lapo', 'mrz', 'fast-png', 'iobuffer'];
-const NATIVE_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', 'standard-navigation'];
+const ES_MODULE_PACKAGES = ['@noble', '@scure', '@lapo', 'mrz'];
+const NATIVE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  'standard-navigation',
+];
 
 function excludeOtherPackages(packageNames) {
   return `/node_modules/(?!(${packageNames.join('|')}))`;
@@ -24,6 +31,11 @@ exports.nodeProject = {
 
 exports.nativeProject = {
   ...baseProject,
+  moduleNameMapper: {
+    ...baseProject.moduleNameMapper,
+    // The entry that Metro uses. Worklets in the CommonJS build capture all of React Native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/tests/support/nativeSetup.js'],
   transformIgnorePatterns: [

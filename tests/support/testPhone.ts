@@ -2,6 +2,9 @@ import { createFakeBilling } from '@dev/billing.fake';
 import { createFakeCamera } from '@dev/camera.fake';
 import { createDevCscaSet } from '@dev/chip/devCsca';
 import { createFakeNfc } from '@dev/nfc.fake';
+import { seedLists, TYPICAL_ENTRIES } from '@dev/seed/seedLists';
+import { seedNight } from '@dev/seed/seedNight';
+import { subDays } from 'date-fns/subDays';
 
 import { DEFAULT_DOOR_RULES } from '@/rules/doorRules';
 import { openEncryptedStorage } from '@/storage/encryptedStorage';
@@ -56,4 +59,15 @@ export function readTable(phone, tableName: string) {
   return accessStorage(phone, ({ database }) =>
     database.selectRows(`SELECT * FROM ${tableName}`, []),
   );
+}
+
+/** An onboarded phone with the preview's lists, and a night of `guestCount` that ended `daysAgo`. */
+export async function createSeededPhone({ guestCount = 10, hourCount = 3, daysAgo = 0 } = {}) {
+  const phone = createTestPhone();
+  const lastArrival = subDays(new Date(), daysAgo);
+  await accessStorage(phone, async (storage) => {
+    await seedLists(storage, TYPICAL_ENTRIES, new Date());
+    await seedNight(storage.database, { lastArrival, hourCount, guestCount });
+  });
+  return phone;
 }
