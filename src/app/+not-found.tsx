@@ -1,1 +1,1 @@
-export { UnknownLinkRedirect as default } from '@/screens/root/UnknownLinkRedirect';
+export { RefusedLink as default } from '@/components/RefusedLink';

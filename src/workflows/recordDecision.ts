@@ -43,6 +43,12 @@ export async function recordDecision(
   return decidedRecord;
 }
 
+/** A VIP entry admits its guest, so it is unavailable on red. */
+export function getAvailableLists({ flags, verdict }: ScanRecord): ListName[] {
+  if (flags.includes('banned')) return [];
+  return verdict === 'red' || flags.includes('vip') ? ['ban'] : ['ban', 'vip'];
+}
+
 /** Stores the entry and the decision that it implies, or neither. A ban replaces a VIP entry. */
 export function addGuestToList(
   { services, database }: WorkflowContext,

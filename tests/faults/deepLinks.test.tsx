@@ -5,6 +5,7 @@ import {
   navigateTo,
   pressControls,
   queryControl,
+  scanSpecimen,
   SPECIMENS,
 } from '@tests/support/appDriver';
 import { createTestPhone, readTable } from '@tests/support/testPhone';
@@ -46,3 +47,9 @@ test.each(['/log', '/settings', '/result', '/manual-check'])(
     expect(queryControl('Set up your door')).toBeVisible();
   },
 );
+
+test.each(['/add-entry?list=vip', '/no-such-page'])('%s leaves a red Result open', async (href) => {
+  await scanSpecimen(await launchApp(), SPECIMENS.underAge);
+  await navigateTo(href);
+  expect(queryControl('Hold to admit')).toBeVisible();
+});

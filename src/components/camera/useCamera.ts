@@ -26,8 +26,11 @@ export function useCamera(): CameraControl {
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   // The permission can change in the system settings, so it is read again on every return.
+  // That wait also lets another screen's camera unmount first, which Android requires.
   useEffect(() => {
-    if (isVisible) camera.getPermission().then(setStatus, () => setStatus('failed'));
+    if (!isVisible) return;
+    camera.getPermission().then(setStatus, () => setStatus('failed'));
+    return () => setStatus((previous) => (previous === 'granted' ? 'checking' : previous));
   }, [camera, isVisible]);
 
   const reportFailure = (): void => setStatus('failed');

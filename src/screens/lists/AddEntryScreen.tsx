@@ -9,6 +9,7 @@ import { NoteField } from '@/components/entryFields';
 import { layout } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Portrait } from '@/components/Portrait';
+import { RefusedLink } from '@/components/RefusedLink';
 import { StackScreen } from '@/components/StackScreen';
 import { FLAG_ICONS } from '@/components/verdict/flagIcons';
 import { useMessages } from '@/contexts/LocalizationContext';
@@ -21,16 +22,17 @@ import { useWriteAction } from '@/contexts/useWriteAction';
 import { validateNote } from '@/rules/entryText';
 import { formatHolderName } from '@/rules/holderName';
 import { type ListEntry, type ListName, saveEntryPhoto } from '@/storage/listEntries';
-import { addGuestToList } from '@/workflows/recordDecision';
+import { addGuestToList, getAvailableLists } from '@/workflows/recordDecision';
 import type { Scan } from '@/workflows/scan';
 
 /** Saves the entry first and offers the photo afterwards, so a guest who walks off is still listed. */
 export function AddEntryScreen(): ReactNode {
   const { scan, lastDecision } = useScanStore();
-  const list = useLocalSearchParams().list === 'vip' ? 'vip' : 'ban';
+  const requestedList = useLocalSearchParams().list;
   if (scan === null) return null;
   if (lastDecision?.addedEntry) return <FirstPhoto entry={lastDecision.addedEntry} />;
-  return <NewEntryForm scan={scan} list={list} />;
+  const list = getAvailableLists(scan.record).find((name) => name === requestedList);
+  return list ? <NewEntryForm scan={scan} list={list} /> : <RefusedLink />;
 }
 
 function NewEntryForm({ scan, list }: { scan: Scan; list: ListName }): ReactNode {

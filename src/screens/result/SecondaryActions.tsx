@@ -8,8 +8,7 @@ import { layout } from '@/components/layout';
 import { useMessages } from '@/contexts/LocalizationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useIsLargeText } from '@/contexts/windowSize';
-import type { ListName } from '@/storage/listEntries';
-import type { ScanRecord } from '@/storage/scanRecords';
+import { getAvailableLists } from '@/workflows/recordDecision';
 import type { Scan } from '@/workflows/scan';
 
 const LIST_ICONS = { ban: 'ban', vip: 'star' } as const;
@@ -40,7 +39,7 @@ export function SecondaryActions({ scan }: { scan: Scan }): ReactNode {
           onPress={() => router.navigate('/chip-check')}
         />
       )}
-      {listAvailableLists(scan.record).map((list) => (
+      {getAvailableLists(scan.record).map((list) => (
         <Button
           key={list}
           {...BUTTON_PROPS}
@@ -52,11 +51,6 @@ export function SecondaryActions({ scan }: { scan: Scan }): ReactNode {
       ))}
     </View>
   );
-}
-
-function listAvailableLists({ flags, verdict }: ScanRecord): ListName[] {
-  if (flags.includes('banned')) return [];
-  return verdict === 'red' || flags.includes('vip') ? ['ban'] : ['ban', 'vip'];
 }
 
 const styles = StyleSheet.create({
