@@ -2,7 +2,7 @@ export const AGE_LIMITS = [18, 19, 21, 25] as const;
 export const MIN_RETENTION_DAYS = 1;
 export const MAX_RETENTION_DAYS = 90;
 
-export type AgeLimit = (typeof AGE_LIMITS)[number];
+type AgeLimit = (typeof AGE_LIMITS)[number];
 
 /** The manager's choices that judge and delete scans. */
 export interface DoorRules {

@@ -16,7 +16,7 @@ export interface Allowance {
   counters: NightCounter[];
 }
 
-export function hasActiveSubscription(entitlement: Entitlement | null, now: Date): boolean {
+function hasActiveSubscription(entitlement: Entitlement | null, now: Date): boolean {
   if (!entitlement?.pro) return false;
   return entitlement.expiresAt === null || now.getTime() <= entitlement.expiresAt;
 }

@@ -24,7 +24,7 @@ export const DENY_REASONS = [
 
 export type DenyReason = (typeof DENY_REASONS)[number];
 
-export type RefusalCause = Exclude<DenyReason, 'intoxicated' | 'other'>;
+type RefusalCause = Exclude<DenyReason, 'intoxicated' | 'other'>;
 
 /** Decides every colour that the app shows. */
 export function computeVerdict(checks: Check[], flags: ScanFlag[]): Verdict {

@@ -2,7 +2,7 @@ import type * as z from 'zod/mini';
 
 import type { KeyValueStore } from '@/services';
 
-export interface LoadedItem<Value> {
+interface LoadedItem<Value> {
   /** Null when the item is absent or corrupt. */
   value: Value | null;
   isCorrupt: boolean;

@@ -5,7 +5,7 @@ import { readFrame, type Reading } from './ocr/readFrame';
 import { isNewDocument, selectCurrentReadings } from './voting/documentIdentity';
 import { electDocument } from './voting/electDocument';
 
-export type MrzFrameResult =
+type MrzFrameResult =
   /** The frame has no MRZ-like text. */
   | { status: 'absent' }
   /** `isNewDocument` is true when the frame shows a different document from the earlier frames. */
