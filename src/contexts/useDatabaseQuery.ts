@@ -9,7 +9,13 @@ import { useStorage } from './StorageContext';
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
   loadData: (database: Database) => Promise<Data>,
+  isEnabled = true,
 ): UseQueryResult<Data> {
   const { database } = useStorage();
-  return useQuery({ queryKey, queryFn: () => loadData(database), subscribed: useIsFocused() });
+  return useQuery({
+    queryKey,
+    queryFn: () => loadData(database),
+    enabled: isEnabled,
+    subscribed: useIsFocused(),
+  });
 }

@@ -26,16 +26,18 @@ function NightStats(): ReactNode {
   const { stats } = useMessages();
   const contentStyle = useTabContentStyle();
   const { nightKey } = useSelectedNight();
-  const query = useDatabaseQuery(['statistics', nightKey], async (database) => ({
-    ...(await loadNightStatistics(database, nightKey)),
-    repeatGuestCount: await countRepeatGuests(database),
-  }));
+  const query = useDatabaseQuery(['statistics', nightKey], (database) =>
+    loadNightStatistics(database, nightKey),
+  );
+  // Separate, because it reads every stored night and the charts need not wait for it.
+  const repeatQuery = useDatabaseQuery(['repeatGuests'], countRepeatGuests, query.isSuccess);
   if (!query.isSuccess) return <QueryFallback query={query} />;
+  if (repeatQuery.isError) return <QueryFallback query={repeatQuery} />;
 
-  const { totals, repeatGuestCount, arrivalHours, arrivalAges, denyReasons } = query.data;
+  const { totals, arrivalHours, arrivalAges, denyReasons } = query.data;
   return (
     <ScrollView contentContainerStyle={contentStyle}>
-      <TotalTiles totals={totals} repeatGuestCount={repeatGuestCount} />
+      <TotalTiles totals={totals} repeatGuestCount={repeatQuery.data} />
       {totals.ageLimit === null || totals.admitted === 0 ? (
         <MessageState icon="stats-chart-outline" {...stats.noArrivals} />
       ) : (

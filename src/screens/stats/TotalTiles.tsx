@@ -12,7 +12,8 @@ import { SPACING } from '@/theme';
 
 interface TotalTilesProps {
   totals: NightTotals;
-  repeatGuestCount: number;
+  /** Undefined while it loads. */
+  repeatGuestCount: number | undefined;
 }
 
 export function TotalTiles({ totals, repeatGuestCount }: TotalTilesProps): ReactNode {
@@ -22,7 +23,7 @@ export function TotalTiles({ totals, repeatGuestCount }: TotalTilesProps): React
   const tiles = [
     { count: totals.admitted, label: log.filters.admitted, color: 'pass' },
     { count: totals.denied, label: log.filters.denied, color: 'fail' },
-    { count: repeatGuestCount, label: stats.repeatGuests(retentionDays), color: 'text' },
+    { count: repeatGuestCount ?? '…', label: stats.repeatGuests(retentionDays), color: 'text' },
   ] as const;
 
   return (
