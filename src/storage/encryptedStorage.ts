@@ -35,7 +35,8 @@ export async function openEncryptedStorage(services: StorageServices): Promise<E
     // The keys are stored before the first write, so no data is ever encrypted under a lost key.
     if (storedKeys === null) await secretKeysItem.save(services.secretStore, keys);
     await migrateDatabase(database);
-    await database.executeScript('PRAGMA foreign_keys = ON');
+    // With cache spilling, a large deletion would encrypt the same index pages many times.
+    await database.executeScript('PRAGMA foreign_keys = ON; PRAGMA cache_spill = OFF');
   } catch (error) {
     await database.close();
     throw error;
