@@ -7,5 +7,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/icons/icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/icons/icon.png') },
 };

@@ -3,5 +3,5 @@ import { createConfig } from './createConfig';
 export default createConfig(
   'screenshots.spec.ts',
   8098,
-  'npx expo export --platform web dev && npx expo serve dev',
+  'npx expo export --platform web dev && npx expo serve dev/dist',
 );
