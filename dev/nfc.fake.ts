@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { toByteArray as decodeBase64 } from 'base64-js';
 
 import { ChipError, type Transceive } from '@/chip/transport';
 import type { CryptoProvider, Nfc, NfcAvailability } from '@/services';
@@ -33,7 +33,7 @@ export function createFakeNfc(
   function connectChip(): Transceive {
     const { lines, chip } = camera.state.lastSpecimen ?? {};
     if (!lines || !chip) throw new ChipError('noChip', 'The specimen has no chip');
-    const portrait = base64.decode(chip.portraitBase64);
+    const portrait = decodeBase64(chip.portraitBase64);
     return createSimulatedChip({
       mrzLines: lines,
       portrait,

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const OUTPUT_DIRECTORY = 'build/bundles';
@@ -11,10 +11,11 @@ const OUTPUT_DIRECTORY = 'build/bundles';
 const ENTRY_POINT = '/index.ts';
 const DEVELOPMENT_SOURCE = /^\/(dev|tests)\//;
 
-const metadataSchema = z.object({
-  fileMetadata: z.record(z.enum(PLATFORMS), z.object({ bundle: z.string() })),
+const bundleSchema = v.object({ bundle: v.string() });
+const metadataSchema = v.object({
+  fileMetadata: v.object(v.entriesFromList(PLATFORMS, bundleSchema)),
 });
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const sourceMapSchema = v.object({ sources: v.array(v.string()) });
 
 function exportBundles(): void {
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
@@ -30,7 +31,7 @@ function readExportedJson(relativePath: string): unknown {
 }
 
 function checkBundle(platform: string, bundlePath: string): void {
-  const { sources } = sourceMapSchema.parse(readExportedJson(`${bundlePath}.map`));
+  const { sources } = v.parse(sourceMapSchema, readExportedJson(`${bundlePath}.map`));
   // With another path format, DEVELOPMENT_SOURCE would match nothing and the check would pass.
   if (!sources.includes(ENTRY_POINT)) {
     throw new Error(`The ${platform} source map must list ${ENTRY_POINT}`);
@@ -46,5 +47,5 @@ function checkBundle(platform: string, bundlePath: string): void {
 }
 
 exportBundles();
-const { fileMetadata } = metadataSchema.parse(readExportedJson('metadata.json'));
+const { fileMetadata } = v.parse(metadataSchema, readExportedJson('metadata.json'));
 for (const platform of PLATFORMS) checkBundle(platform, fileMetadata[platform].bundle);

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { loadBundledCscaSet } from '@/chip/bundledCscaSet';
 import { verifySecurityObject } from '@/chip/passive/verifySecurityObject';
@@ -9,12 +9,12 @@ import { createMrzReader } from '@/documents/mrz/mrzReader';
 
 const REPEATED_FRAME_COUNT = 4;
 
-const inputSchema = z.object({
-  referenceDate: z.nullish(z.iso.date('must be a date as YYYY-MM-DD')),
-  payload: z.optional(z.string('must be a string')),
-  frames: z.optional(z.array(z.array(z.string()), 'must be an array of string arrays')),
-  lines: z.optional(z.array(z.string(), 'must be an array of strings')),
-  sod: z.optional(z.string('must be a base64 string')),
+const inputSchema = v.object({
+  referenceDate: v.nullish(v.pipe(v.string(), v.isoDate('must be a date as YYYY-MM-DD'))),
+  payload: v.optional(v.string('must be a string')),
+  frames: v.optional(v.array(v.array(v.string()), 'must be an array of string arrays')),
+  lines: v.optional(v.array(v.string(), 'must be an array of strings')),
+  sod: v.optional(v.string('must be a base64 string')),
 });
 
 /** Returns the output object for one line of JSON, or `{ error }` when the line is malformed. */
@@ -26,10 +26,10 @@ export async function inspectLine(line: string, now: Date): Promise<object> {
     // The parser's own message quotes the input, which can hold a document number.
     return { error: 'The line is not valid JSON' };
   }
-  const input = inputSchema.safeParse(json);
-  if (!input.success) return { error: z.prettifyError(input.error) };
+  const input = v.safeParse(inputSchema, json, { message: 'has the wrong type' });
+  if (!input.success) return { error: v.summarize(input.issues) };
 
-  const { referenceDate, payload, frames, lines, sod } = input.data;
+  const { referenceDate, payload, frames, lines, sod } = input.output;
   const today = referenceDate ?? getLocalDate(now);
   if (payload !== undefined) return describeDocument(parseAamva(payload, today));
   if (frames !== undefined) return describeDocument(readFrames(frames, today));

@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { fromByteArray as encodeBase64 } from 'base64-js';
 
 import type { CscaSet } from '@/chip/cscaSet';
 
@@ -14,7 +14,7 @@ export function createDevCscaSet(key: SigningKey = getDevKey(CSCA_KEY_LABEL)): C
   return Object.fromEntries(
     COUNTRIES.map((country) => {
       const certificate = buildCertificate({ country, subjectKey: key, issuerKey: key });
-      return [country, [base64.encode(certificate)]];
+      return [country, [encodeBase64(certificate)]];
     }),
   );
 }

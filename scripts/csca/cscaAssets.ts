@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { base64 } from '@scure/base';
+import { fromByteArray as encodeBase64 } from 'base64-js';
 
 import type { CscaSet } from '@/chip/cscaSet';
 import { type Certificate, decodeCertificate } from '@/chip/passive/certificate';
@@ -61,7 +61,7 @@ export function groupByCountry(certificates: Certificate[]): CscaSet {
   return Object.fromEntries(
     countries.map((country) => {
       const members = included.filter(({ subjectCountry }) => subjectCountry === country);
-      return [country, sortUnique(members.map(({ encoding }) => base64.encode(encoding)))];
+      return [country, sortUnique(members.map(({ encoding }) => encodeBase64(encoding)))];
     }),
   );
 }

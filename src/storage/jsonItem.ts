@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { KeyValueStore } from '@/services';
 
@@ -16,13 +16,16 @@ interface JsonItem<Value> {
 }
 
 /** Describes one JSON value in a key-value store, validated against `schema` on every read. */
-export function defineJsonItem<Value>(key: string, schema: z.ZodMiniType<Value>): JsonItem<Value> {
+export function defineJsonItem<Value>(
+  key: string,
+  schema: v.GenericSchema<Value>,
+): JsonItem<Value> {
   return {
     load: async (store) => {
       const text = await store.getItem(key);
       if (text === null) return { value: null, isCorrupt: false };
       try {
-        return { value: schema.parse(JSON.parse(text)), isCorrupt: false };
+        return { value: v.parse(schema, JSON.parse(text)), isCorrupt: false };
       } catch {
         return { value: null, isCorrupt: true };
       }

@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { CryptoProvider } from '@/services';
 
@@ -7,10 +7,10 @@ import { defineJsonItem } from './jsonItem';
 
 const KEY_BYTE_COUNT = 32;
 
-const keySchema = z.string().check(z.regex(/^[0-9a-f]{64}$/));
-const secretKeysSchema = z.object({ databaseKeyHex: keySchema, hashKeyHex: keySchema });
+const keySchema = v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/));
+const secretKeysSchema = v.object({ databaseKeyHex: keySchema, hashKeyHex: keySchema });
 
-export type SecretKeys = z.infer<typeof secretKeysSchema>;
+export type SecretKeys = v.InferOutput<typeof secretKeysSchema>;
 
 /** Both keys share one keychain item, so termination cannot leave only one of them stored. */
 export const secretKeysItem = defineJsonItem('doorlamp.keys', secretKeysSchema);

@@ -1,5 +1,5 @@
 /** The unencrypted items. None of them describes a guest. */
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   AGE_LIMITS,
@@ -23,27 +23,31 @@ export interface Preferences {
 
 export const DEFAULT_PREFERENCES: Preferences = { theme: 'system', language: 'system' };
 
+function createIntegerSchema(minimum: number, maximum: number): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
+}
+
 /** Present once onboarding is complete. */
 export const doorRulesItem = defineJsonItem<DoorRules>(
   'doorlamp.doorRules',
-  z.object({
-    ageLimit: z.literal(AGE_LIMITS),
-    retentionDays: z.int().check(z.gte(MIN_RETENTION_DAYS), z.lte(MAX_RETENTION_DAYS)),
-    nightCutoffHour: z.int().check(z.gte(0), z.lt(HOURS_PER_DAY)),
+  v.object({
+    ageLimit: v.picklist(AGE_LIMITS),
+    retentionDays: createIntegerSchema(MIN_RETENTION_DAYS, MAX_RETENTION_DAYS),
+    nightCutoffHour: createIntegerSchema(0, HOURS_PER_DAY - 1),
   }),
 );
 
 export const preferencesItem = defineJsonItem<Preferences>(
   'doorlamp.preferences',
-  z.object({ theme: z.enum(THEME_PREFERENCES), language: z.enum(LANGUAGE_PREFERENCES) }),
+  v.object({ theme: v.picklist(THEME_PREFERENCES), language: v.picklist(LANGUAGE_PREFERENCES) }),
 );
 
 export const nightCountersItem = defineJsonItem<NightCounter[]>(
   'doorlamp.nightCounters',
-  z.array(z.object({ nightKey: z.string(), scansUsed: z.int().check(z.gte(0)) })),
+  v.array(v.object({ nightKey: v.string(), scansUsed: createIntegerSchema(0, Infinity) })),
 );
 
 export const entitlementItem = defineJsonItem<Entitlement>(
   'doorlamp.entitlement',
-  z.object({ pro: z.boolean(), expiresAt: z.nullable(z.number()), checkedAt: z.number() }),
+  v.object({ pro: v.boolean(), expiresAt: v.nullable(v.number()), checkedAt: v.number() }),
 );

@@ -1,6 +1,6 @@
 const path = require('node:path');
 
-const ES_MODULE_PACKAGES = ['@noble', '@scure', '@lapo', 'mrz'];
+const ES_MODULE_PACKAGES = ['@noble', '@lapo', 'mrz'];
 const NATIVE_PACKAGES = [
   'react-native',
   '@react-native',

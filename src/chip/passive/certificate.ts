@@ -3,7 +3,7 @@
  * that verification needs are read, and an unreadable optional field counts as absent.
  */
 import { bytesToHex } from '@noble/curves/utils.js';
-import { base64 } from '@scure/base';
+import { toByteArray as decodeBase64 } from 'base64-js';
 
 import type { CalendarDate } from '@/documents/calendarDate';
 
@@ -38,7 +38,7 @@ export const EXTENSION_OID = {
 };
 
 export function decodeCertificate(base64Der: string): Certificate {
-  return parseCertificate(base64.decode(base64Der));
+  return parseCertificate(decodeBase64(base64Der));
 }
 
 export function parseCertificate(bytes: Uint8Array): Certificate {

@@ -1,5 +1,5 @@
 import { concatBytes } from '@noble/curves/utils.js';
-import { base64 } from '@scure/base';
+import { fromByteArray as encodeBase64 } from 'base64-js';
 import * as fc from 'fast-check';
 
 import { buildCertificate } from '@dev/chip/buildCertificate';
@@ -25,7 +25,7 @@ const cscaKey = getDevKey('csca');
 const otherKey = getDevKey('other');
 // A link certificate: it is not self-signed and has no CA flag.
 const anchor = buildCertificate({ country: 'DE', subjectKey: cscaKey, issuerKey: otherKey });
-const cscaSet = { DE: [base64.encode(anchor)] };
+const cscaSet = { DE: [encodeBase64(anchor)] };
 const signer = createDocumentSigner('DE', cscaKey);
 const sod = buildSecurityObject(DATA_GROUPS, signer);
 const signedData = parseSecurityObject(sod);

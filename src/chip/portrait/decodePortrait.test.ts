@@ -1,5 +1,5 @@
 import { bytesToHex, concatBytes, hexToBytes } from '@noble/curves/utils.js';
-import { base64 } from '@scure/base';
+import { toByteArray as decodeBase64 } from 'base64-js';
 import * as fc from 'fast-check';
 
 import { buildDataGroup2 } from '@dev/chip/chipFiles';
@@ -11,8 +11,8 @@ import { decodePortrait } from './decodePortrait';
 
 const JPEG_URI = `data:image/jpeg;base64,${portraits.jpeg[0]}`;
 
-const jpeg = base64.decode(portraits.jpeg[0]);
-const jpeg2000 = base64.decode(portraits.jpeg2000);
+const jpeg = decodeBase64(portraits.jpeg[0]);
+const jpeg2000 = decodeBase64(portraits.jpeg2000);
 
 function decodeDataGroup2(dataGroup2) {
   return decodePortrait({ dataGroups: new Map([[2, dataGroup2]]) });

@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import { fromByteArray as encodeBase64 } from 'base64-js';
 
 import { hasPrefix } from '../bytes';
 import type { ChipData } from '../chipData';
@@ -21,8 +21,8 @@ export function decodePortrait({ dataGroups }: ChipData): string | null {
 function createDataUri(image: Uint8Array): string {
   if (hasPrefix(image, JPEG_SIGNATURE)) {
     assertPortraitSize(readJpegSize(image));
-    return `data:image/jpeg;base64,${base64.encode(image)}`;
+    return `data:image/jpeg;base64,${encodeBase64(image)}`;
   }
   // Android has no JPEG 2000 decoder, and that of iOS fails on some passports.
-  return `data:image/png;base64,${base64.encode(encodePng(decodeJpeg2000(image)))}`;
+  return `data:image/png;base64,${encodeBase64(encodePng(decodeJpeg2000(image)))}`;
 }
