@@ -87,7 +87,7 @@ function Backdrop({ isTorchOn, children }: { isTorchOn: boolean; children: React
 
 const styles = StyleSheet.create({
   // The guide sits this far above the middle, because the controls under it are taller.
-  stage: { marginBottom: 112 },
+  stage: { marginBottom: 122 },
   card: { width: '74%', maxWidth: 350, aspectRatio: CARD_ASPECT_RATIO },
   portrait: { width: '66%', aspectRatio: 1, borderRadius: 24 },
   arrows: {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/contexts/useAnnouncement';
+import { useIsLargeText } from '@/contexts/windowSize';
 import { type ColorRole, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -26,9 +27,10 @@ export function MessageState({
   message,
   children,
 }: MessageStateProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={[layout.grow, layout.centered, styles.state]}>
-      <IconCircle icon={icon} size={88} color={iconColor} />
+      {!isLargeText && <IconCircle icon={icon} size={88} color={iconColor} />}
       <View style={styles.text}>
         <AppText variant="heading" role="heading" isCentered>
           {title}

@@ -53,7 +53,7 @@ export function VerdictHero({ assessment }: { assessment: Assessment }): ReactNo
     <View accessible role="heading" aria-label={summary} testID={`verdict-${verdict}`}>
       <View style={layout.centeredRow}>
         <Icon name={VERDICT_ICONS[verdict]} size={34} />
-        <AppText variant="verdict" isCentered style={layout.shrink}>
+        <AppText variant="verdict" isCentered allowFontScaling={false} style={layout.shrink}>
           {headline}
         </AppText>
       </View>

@@ -36,7 +36,7 @@ const fr: typeof en = {
     detail: 'Dos de la carte ou page photo du passeport',
   },
   reading: { title: 'Lecture…', detail: 'Ne bougez pas et évitez les reflets' },
-  sameId: 'Même pièce. Touchez pour rescanner',
+  sameId: 'Même pièce. Rescanner',
   wontScan: 'Pièce illisible ?',
   torch: 'Lampe',
   zoom: 'Zoom',

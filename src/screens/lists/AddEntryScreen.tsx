@@ -66,11 +66,11 @@ function NewEntryForm({ scan, list }: { scan: Scan; list: ListName }): ReactNode
           <AppText color="secondary">{common.ageLabel(scan.record.age)}</AppText>
         </View>
       </View>
-      <NoteField list={list} value={draft.note} onChangeText={(note) => updateDraft({ note })} />
       <Notice
         {...FLAG_ICONS[list === 'ban' ? 'banned' : 'vip']}
         message={lists.consequence[list]}
       />
+      <NoteField list={list} value={draft.note} onChangeText={(note) => updateDraft({ note })} />
     </StackScreen>
   );
 }

@@ -7,7 +7,7 @@ import { layout } from '@/components/layout';
 import { Surface } from '@/components/Surface';
 import { AppTextInput } from '@/components/TextField';
 import { useMessages } from '@/contexts/LocalizationContext';
-import { RADII, SPACING } from '@/theme';
+import { COMPACT_FONT_SCALE, RADII, SPACING } from '@/theme';
 
 interface SearchFieldProps {
   value: string;
@@ -26,6 +26,7 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNod
         onChangeText={onChangeText}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         enterKeyHint="search"
         style={styles.input}
       />

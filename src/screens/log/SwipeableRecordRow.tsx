@@ -36,7 +36,7 @@ export const SwipeableRecordRow = memo(function SwipeableRecordRow({
         aria-hidden
         fill="page"
         onPress={deleteRecord}
-        style={[layout.centered, styles.deleteButton]}
+        style={[layout.centered, styles.deleteButton, !isSwiped && styles.concealed]}
       >
         <AppText variant="label">{common.delete}</AppText>
       </PressableSurface>
@@ -62,6 +62,8 @@ export const SwipeableRecordRow = memo(function SwipeableRecordRow({
 });
 
 const styles = StyleSheet.create({
+  // A closed row would otherwise show the button at its corners and while pressed.
+  concealed: { opacity: 0 },
   deleteButton: {
     minWidth: 88,
     marginLeft: SPACING.sm,

@@ -12,6 +12,7 @@ import { useIsSubscribed } from '@/contexts/allowanceStore';
 import { useMessages } from '@/contexts/LocalizationContext';
 import { useAnnouncement } from '@/contexts/useAnnouncement';
 import { useStoreRequest } from '@/contexts/useStoreRequest';
+import { useIsLargeText } from '@/contexts/windowSize';
 import type { Plan } from '@/services';
 
 import { PaywallPitch } from './PaywallPitch';
@@ -38,6 +39,7 @@ function SubscribedState(): ReactNode {
 
 function PlanOffer(): ReactNode {
   const { common, paywall } = useMessages();
+  const isLargeText = useIsLargeText();
   const request = useStoreRequest();
   const plansQuery = usePlansQuery();
   const [selectedPeriod, setSelectedPeriod] = useState<Plan['period']>('year');
@@ -76,7 +78,7 @@ function PlanOffer(): ReactNode {
             status={retryLoading && request.status === 'idle' ? 'unreachable' : request.status}
           />
           {renderMainButton()}
-          <PlanTerms plan={selectedPlan} />
+          {!isLargeText && <PlanTerms plan={selectedPlan} />}
         </>
       }
     >
@@ -98,6 +100,7 @@ function PlanOffer(): ReactNode {
           ))}
         </View>
       </PaywallPitch>
+      {isLargeText && <PlanTerms plan={selectedPlan} />}
     </FullScreen>
   );
 }

@@ -21,19 +21,24 @@ export function TotalTiles({ totals, repeatGuestCount }: TotalTilesProps): React
   const { retentionDays } = useDoorRules();
   const isLargeText = useIsLargeText();
   const tiles = [
-    { count: totals.admitted, label: log.filters.admitted, color: 'pass' },
-    { count: totals.denied, label: log.filters.denied, color: 'fail' },
-    { count: repeatGuestCount ?? '…', label: stats.repeatGuests(retentionDays), color: 'text' },
+    { count: totals.admitted, label: log.filters.admitted, color: 'pass', flex: 1 },
+    { count: totals.denied, label: log.filters.denied, color: 'fail', flex: 1 },
+    {
+      count: repeatGuestCount ?? '…',
+      label: stats.repeatGuests(retentionDays),
+      color: 'text',
+      flex: 1.25,
+    },
   ] as const;
 
   return (
     <View style={isLargeText ? layout.tileColumn : layout.tileRow}>
-      {tiles.map(({ count, label, color }) => (
+      {tiles.map(({ count, label, color, flex }) => (
         <Card
           key={label}
           accessible
           aria-label={`${label}, ${count}`}
-          style={[styles.tile, !isLargeText && layout.fill]}
+          style={[styles.tile, !isLargeText && { flex }]}
         >
           <AppText variant="figure" color={color} isTabular numberOfLines={1} adjustsFontSizeToFit>
             {count}
