@@ -6,7 +6,7 @@ import { TEXT_STYLES } from '@/theme';
 import type { Specimen } from './buildSpecimen';
 import { getPortraitUri } from './portraits';
 
-const INK = '#1F2937';
+const TEXT_COLOR = '#1F2937';
 const { fontFamily } = TEXT_STYLES.label;
 const BARCODE = { x: 22, y: 104, rowCount: 8, rowHeight: 7, columnCount: 43, columnWidth: 6 };
 
@@ -24,7 +24,7 @@ export const SpecimenCard = memo(function SpecimenCard({
       <Text x={textX} y={lines ? 44 : 72} fontFamily={fontFamily} fontSize={9} fill="#4B5563">
         SPECIMEN · TAP TO SCAN
       </Text>
-      <Text x={textX} y={lines ? 64 : 92} fontFamily={fontFamily} fontSize={13} fill={INK}>
+      <Text x={textX} y={lines ? 64 : 92} fontFamily={fontFamily} fontSize={13} fill={TEXT_COLOR}>
         {label}
       </Text>
       {payload !== undefined && (
@@ -42,7 +42,7 @@ export const SpecimenCard = memo(function SpecimenCard({
           textAnchor="middle"
           fontFamily="monospace"
           fontSize={445 / line.length}
-          fill={INK}
+          fill={TEXT_COLOR}
         >
           {line}
         </Text>

@@ -20,23 +20,23 @@ export function createField(modulus: bigint): IField<bigint> {
   const reciprocal = (1n << shift) / modulus;
 
   /** Divides only when `value` is more than one modulus out of range. */
-  function normalize(value: bigint): bigint {
+  function normalizeResidue(value: bigint): bigint {
     if (value >= zero && value < modulus) return value;
     const adjusted = value < zero ? value + modulus : value - modulus;
     return adjusted >= zero && adjusted < modulus ? adjusted : stockField.create(value);
   }
 
-  function multiply(left: bigint, right: bigint): bigint {
+  function multiplyResidues(left: bigint, right: bigint): bigint {
     const product = left * right;
-    return normalize(product - ((product * reciprocal) >> shift) * modulus);
+    return normalizeResidue(product - ((product * reciprocal) >> shift) * modulus);
   }
 
   const overrides: Partial<IField<bigint>> = {
-    add: (left, right) => normalize(left + right),
-    sub: (left, right) => normalize(left - right),
-    neg: (value) => normalize(-value),
-    mul: multiply,
-    sqr: (value) => multiply(value, value),
+    add: (left, right) => normalizeResidue(left + right),
+    sub: (left, right) => normalizeResidue(left - right),
+    neg: (value) => normalizeResidue(-value),
+    mul: multiplyResidues,
+    sqr: (value) => multiplyResidues(value, value),
     pow: (base, exponent) => FpPow(field, base, exponent),
   };
   const field = Object.setPrototypeOf(overrides, stockField) as IField<bigint>;

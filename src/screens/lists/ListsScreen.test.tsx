@@ -14,7 +14,7 @@ import {
 } from '@tests/support/appDriver';
 import { accessStorage, createSeededPhone, createTestPhone } from '@tests/support/testPhone';
 
-const AWKWARD_TEXT = `O'Neil "100%" 🙃'); DROP TABLE list_entries; --`.padEnd(500, 'x');
+const SPECIAL_CHARACTER_TEXT = `O'Neil "100%" 🙃'); DROP TABLE list_entries; --`.padEnd(500, 'x');
 
 test('an empty list explains where entries come from', async () => {
   await launchApp(createTestPhone(), '/lists');
@@ -56,12 +56,12 @@ describe('with entries', () => {
   });
 
   test.each(['Name', 'Note (optional)'])(
-    'awkward text in "%s" is shown as typed',
+    'special characters in "%s" are shown as typed',
     async (label) => {
       await pressControls(/^Dominic Reyes/);
-      await fireLabelledEvent(label, 'changeText', AWKWARD_TEXT);
+      await fireLabelledEvent(label, 'changeText', SPECIAL_CHARACTER_TEXT);
       await pressControls('Save');
-      expect(screen.getByText(AWKWARD_TEXT)).toBeVisible();
+      expect(screen.getByText(SPECIAL_CHARACTER_TEXT)).toBeVisible();
     },
   );
 

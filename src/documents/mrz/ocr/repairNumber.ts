@@ -53,9 +53,11 @@ function findUniqueNearest(candidates: readonly string[], asRead: string): strin
 
 /** Counts only the differences that change the document hash, which `O` for `0` does not. */
 function countChanges(first: string, second: string): number {
-  const normalize = (character: string): string => normalizeDocumentNumber(character, 'td3');
+  const normalizeCharacter = (character: string): string =>
+    normalizeDocumentNumber(character, 'td3');
   return Array.from(first).filter(
     (character, index) =>
-      character !== second[index] && normalize(character) !== normalize(second.charAt(index)),
+      character !== second[index] &&
+      normalizeCharacter(character) !== normalizeCharacter(second.charAt(index)),
   ).length;
 }

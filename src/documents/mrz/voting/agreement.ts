@@ -65,7 +65,9 @@ function hasColumnMajority(value: string, texts: readonly string[], minVoteCount
     const glyphs = texts.map((text) => text.charAt(index));
     const countVotes = (candidate: string): number =>
       glyphs.filter((glyph) => isReadingOf(glyph, candidate)).length;
-    const rivals = /\d/.test(character) ? glyphs.filter((glyph) => /\d/.test(glyph)) : glyphs;
-    return countVotes(character) >= Math.max(minVoteCount, ...rivals.map(countVotes));
+    const candidateGlyphs = /\d/.test(character)
+      ? glyphs.filter((glyph) => /\d/.test(glyph))
+      : glyphs;
+    return countVotes(character) >= Math.max(minVoteCount, ...candidateGlyphs.map(countVotes));
   });
 }

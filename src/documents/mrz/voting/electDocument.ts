@@ -34,7 +34,7 @@ export function electDocument(readings: readonly Reading[], today: CalendarDate)
       ...document,
       dob: agreement.birthDate ? document.dob : markUnreliable(document.dob),
       expiry: agreement.expiryDate ? document.expiry : markUnreliable(document.expiry),
-      checks: isAgreed ? document.checks : document.checks.map(withholdPass),
+      checks: isAgreed ? document.checks : document.checks.map(markCheckDigitsUnknown),
     },
     isConfirmed: isAgreed && isFinal && verifyCheckDigits(fields) === 'pass',
   };
@@ -44,7 +44,7 @@ function markUnreliable(date: DocumentDate | null): DocumentDate | null {
   return date && { ...date, isReliable: false };
 }
 
-function withholdPass(check: Check): Check {
+function markCheckDigitsUnknown(check: Check): Check {
   return check.id === 'checkDigits' && check.status === 'pass'
     ? { ...check, status: 'unknown' }
     : check;

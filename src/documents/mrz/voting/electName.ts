@@ -48,13 +48,13 @@ function repairName(
       (word) => word.length >= MIN_WORD_LENGTH && name.includes(word) && !ownWords.includes(word),
     )
     .sort((first, second) => first.length - second.length);
-  const repair = (text: string): string =>
+  const repairNameText = (text: string): string =>
     text.replace(/[^<]+/g, (word) =>
       printedWords.includes(word) ? word : (restoreFillers(word, knownWords) ?? word),
     );
   const [surname = '', ...givenParts] = name.includes('<<')
-    ? name.split('<<').map(repair)
-    : repair(name).split('<<');
+    ? name.split('<<').map(repairNameText)
+    : repairNameText(name).split('<<');
   return { surname: splitWords(surname), givenNames: givenParts.flatMap(splitWords) };
 }
 
