@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/theme';
@@ -19,7 +19,8 @@ export function StackScreen({ footer, children }: StackScreenProps): ReactNode {
   const rootRef = useRef<ComponentRef<typeof View>>(null);
   // Measured, because the screen starts behind the header on iOS 26 and below it elsewhere.
   const [windowOffset, setWindowOffset] = useState(0);
-  const paddingBottom = SPACING.lg + (footer ? 0 : insets.bottom);
+  // On iOS the scroll view adds the bottom inset itself.
+  const paddingBottom = SPACING.lg + (footer || Platform.OS === 'ios' ? 0 : insets.bottom);
 
   return (
     <View

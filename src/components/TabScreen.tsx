@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/theme';
@@ -32,9 +32,10 @@ export function TabScreen({ title, accessory, children }: TabScreenProps): React
   );
 }
 
-/** The content style of a tab's scroll view. On iOS the bottom inset includes the tab bar. */
+/** The content style of a tab's scroll view. Only on iOS does a tab extend behind the tab bar. */
 export function useTabContentStyle(): ViewProps['style'] {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
+  const insets = useSafeAreaInsets();
+  const paddingBottom = SPACING.md + (Platform.OS === 'ios' ? insets.bottom : 0);
   return [layout.content, layout.grow, layout.tileColumn, { paddingBottom }];
 }
 

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessages } from '@/contexts/LocalizationContext';
 import { usePalette } from '@/contexts/PaletteContext';
 import { useAndroidBackButton } from '@/contexts/useAndroidBackButton';
+import { useIsLargeText } from '@/contexts/windowSize';
 import { DENY_REASONS, type DenyReason, findRefusalCause } from '@/rules/verdict';
 import { OPACITIES, RADII, SPACING } from '@/theme';
 import type { Decision } from '@/workflows/recordDecision';
@@ -44,6 +45,7 @@ export function DenyReasonSheet({
   const { result } = useMessages();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const suggestedReason = findRefusalCause(assessment.checks, assessment.flags);
   useAndroidBackButton(true, onClose);
 
@@ -56,7 +58,7 @@ export function DenyReasonSheet({
         aria-label={result.denyReasons[denyReason]}
         aria-selected={isSuggested}
         fill={isSuggested ? 'primary' : 'raised'}
-        style={[layout.centered, styles.reason]}
+        style={[layout.centered, styles.reason, { flexBasis: isLargeText ? '100%' : '48%' }]}
         onPress={() => {
           onClose();
           onDecide({ outcome: 'denied', denyReason });
@@ -115,7 +117,6 @@ const styles = StyleSheet.create({
   question: { width: '100%', padding: SPACING.xs },
   reason: {
     flexGrow: 1,
-    minWidth: '48%',
     minHeight: 84,
     gap: SPACING.xs,
     padding: SPACING.sm,

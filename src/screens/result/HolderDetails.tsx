@@ -52,5 +52,5 @@ function formatDocumentDate(localization: Localization, date: DocumentDate | nul
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  fact: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
+  fact: { flexGrow: 1, minWidth: 96, maxWidth: '100%' },
 });
