@@ -9,9 +9,15 @@ interface ClockState {
   now: Date;
   /** Stays true behind a system sheet, such as the iOS NFC prompt. */
   isForeground: boolean;
+  /** False behind a system sheet too. */
+  isActive: boolean;
 }
 
-export const useClockStore = create<ClockState>(() => ({ now: new Date(0), isForeground: true }));
+export const useClockStore = create<ClockState>(() => ({
+  now: new Date(0),
+  isForeground: true,
+  isActive: true,
+}));
 
 export function useIsForeground(): boolean {
   return useClockStore((clock) => clock.isForeground);

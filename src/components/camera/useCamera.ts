@@ -1,14 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { useIsForeground } from '@/contexts/clockStore';
+import { useClockStore } from '@/contexts/clockStore';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CameraPermission } from '@/services';
 
 type CameraProblem = Exclude<CameraPermission, 'granted'> | 'failed';
 
 export interface CameraControl {
-  /** True while the screen is focused, the app is in the foreground and nothing is wrong. */
+  /** True while the screen is focused, the app is active and nothing is wrong. */
   isAvailable: boolean;
   problem: CameraProblem | null;
   reportFailure: () => void;
@@ -21,7 +21,8 @@ export interface CameraControl {
 export function useCamera(): CameraControl {
   const { camera } = useServices();
   const isFocused = useIsFocused();
-  const isVisible = useIsForeground() && isFocused;
+  // iOS stops the camera behind a system sheet, and a capture before it restarts would crash.
+  const isVisible = useClockStore(({ isActive }) => isActive) && isFocused;
   const [status, setStatus] = useState<'checking' | 'granted' | CameraProblem>('checking');
   const [isTorchOn, setIsTorchOn] = useState(false);
 

@@ -24,7 +24,8 @@ export function useClockUpdates(): void {
 
     function updateAppState(appState: typeof AppState.currentState): void {
       updateTime();
-      useClockStore.setState({ isForeground: appState !== 'background' });
+      const isForeground = appState !== 'background';
+      useClockStore.setState({ isForeground, isActive: isForeground && appState !== 'inactive' });
     }
 
     updateAppState(AppState.currentState);
