@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { parseAamva } from '@/documents/aamva/parseAamva';
 import { getLocalDate } from '@/documents/calendarDate';
-import { computeDocumentHash, computeNameHash } from '@/rules/identityHash';
+import { computeIdentityHashes } from '@/rules/identityHash';
 import type { EncryptedStorage } from '@/storage/encryptedStorage';
 import { insertListEntry, type ListName } from '@/storage/listEntries';
 
@@ -47,12 +47,11 @@ export async function seedLists(
   for (const [index, entry] of entries.entries()) {
     const document = parseAamva(buildLicence(now, entry).payload, getLocalDate(now));
     if (document === null) throw new Error(`entries[${index}] must be a readable licence`);
-    const docHash = await computeDocumentHash(computeKeyedHash, document);
+    const hashes = await computeIdentityHashes(computeKeyedHash, document);
     await insertListEntry(database, {
-      id: docHash.slice(0, 8),
+      id: hashes.docHash.slice(0, 8),
       list: entry.list,
-      docHash,
-      nameHash: await computeNameHash(computeKeyedHash, document),
+      ...hashes,
       displayName: entry.name,
       note: entry.note,
       createdAt: subDays(now, (index + 1) * DAYS_BETWEEN_ENTRIES).getTime(),

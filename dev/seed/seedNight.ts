@@ -40,6 +40,7 @@ function buildRecord(night: SeededNight, guestIndex: number): ScanRecord {
   const getRandomFraction = createRandomSequence(id);
 
   const isRegular = getRandomFraction() < 0.2;
+  const guestHash = bytesToHex(sha256(utf8ToBytes(isRegular ? `regular ${guestIndex}` : id)));
   const age = 20 + Math.round(getRandomFraction() * 7 + getRandomFraction() ** 4 * 20);
   const checks: ScanCheck[] = [
     checkAge(age, ageLimit),
@@ -59,7 +60,9 @@ function buildRecord(night: SeededNight, guestIndex: number): ScanRecord {
     nightKey: getNightKey(scannedAt, nightCutoffHour),
     scannedAt: scannedAt.getTime(),
     localHour: scannedAt.getHours(),
-    docHash: bytesToHex(sha256(utf8ToBytes(isRegular ? `regular ${guestIndex}` : id))),
+    docHash: guestHash,
+    numberHash: guestHash,
+    nameHash: guestHash,
     kind: 'aamva',
     category: 'licence',
     issuer: getRandomFraction() < 0.7 ? 'NY' : 'NJ',

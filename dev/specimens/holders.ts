@@ -98,6 +98,13 @@ export const MRZ_HOLDERS = {
     docNumber: '563019274',
     chipProfile: 'bacOnly',
   },
+  secondDocument: {
+    ...LICENCE_HOLDERS.adult,
+    label: 'First guest’s passport',
+    issuer: 'USA',
+    docNumber: '590417362',
+    chipProfile: 'bacOnly',
+  },
   alteredChip: {
     label: 'Chip, altered data',
     name: 'Marco Bellandi',

@@ -2,10 +2,12 @@ import { buildDocument, buildExactDate } from '@tests/support/documents';
 import { nodeCrypto } from '@tests/support/storageServices';
 
 import { createKeyedHash } from './hmac';
-import { computeDocumentHash, computeNameHash } from './identityHash';
+import { computeIdentityHashes } from './identityHash';
 
 const computeKeyedHash = createKeyedHash(nodeCrypto.digestSha256, new Uint8Array(32).fill(7));
-const hashName = (overrides) => computeNameHash(computeKeyedHash, buildDocument(overrides));
+const computeHashes = (overrides) =>
+  computeIdentityHashes(computeKeyedHash, buildDocument(overrides));
+const hashName = async (overrides) => (await computeHashes(overrides)).nameHash;
 
 // The expected hashes come from OpenSSL. A change to one of them orphans every stored ban.
 
@@ -16,7 +18,13 @@ test.each([
     '7726d6663278e04558abe6229563629d5f53e37ae3827b51c76219e50e79c735',
   ],
 ])('the document hash of %j is stable', async (overrides, expected) => {
-  expect(await computeDocumentHash(computeKeyedHash, buildDocument(overrides))).toBe(expected);
+  expect((await computeHashes(overrides)).docHash).toBe(expected);
+});
+
+test('the number hash is stable', async () => {
+  expect((await computeHashes({})).numberHash).toBe(
+    '4b5a84b764c319fb4efda6be5badb57c8b1556cfeef4eb98f0b009b113d1e133',
+  );
 });
 
 test('the name hash is stable', async () => {

@@ -6,16 +6,30 @@ import { foldText } from './text';
 
 // Stored bans match by these hashes, so their inputs must never change.
 
-export function computeDocumentHash(
-  computeKeyedHash: KeyedHash,
-  { issuer, docNumber, kind, dob }: ParsedDocument,
-): Promise<string> {
-  const number = normalizeDocumentNumber(docNumber, kind);
-  return computeKeyedHash(`${issuer}|${number}|${dob?.latest ?? ''}`);
+export interface IdentityHashes {
+  /** An exact match: issuer, number and birth date. */
+  docHash: string;
+  /** Matches although the birth date was misread or altered. */
+  numberHash: string;
+  /** Matches although the number was misread, and on the holder's other documents. */
+  nameHash: string | null;
 }
 
-/** Identifies a holder across documents. Resolves to null without a name and a full birth date. */
-export async function computeNameHash(
+export async function computeIdentityHashes(
+  computeKeyedHash: KeyedHash,
+  document: ParsedDocument,
+): Promise<IdentityHashes> {
+  const { issuer, docNumber, kind, dob } = document;
+  const issuedNumber = `${issuer}|${normalizeDocumentNumber(docNumber, kind)}`;
+  return {
+    docHash: await computeKeyedHash(`${issuedNumber}|${dob?.latest ?? ''}`),
+    numberHash: await computeKeyedHash(`number|${issuedNumber}`),
+    nameHash: await computeNameHash(computeKeyedHash, document),
+  };
+}
+
+/** Resolves to null without a name and a full birth date. */
+async function computeNameHash(
   computeKeyedHash: KeyedHash,
   document: ParsedDocument,
 ): Promise<string | null> {

@@ -23,6 +23,7 @@ test.each([
   ['banned', 'red'],
   ['possibleBan', 'amber'],
   ['passback', 'amber'],
+  ['possiblePassback', 'amber'],
   ['listsUnchecked', 'amber'],
   ['writeFailed', 'amber'],
   ['vip', 'green'],

@@ -4,10 +4,12 @@ export type Verdict = 'green' | 'amber' | 'red';
 
 export type ScanFlag =
   | 'banned'
-  /** The name and birth date match a ban on another document. */
+  /** A ban matches only by number, or only by name and birth date. */
   | 'possibleBan'
   | 'vip'
   | 'passback'
+  /** An admission tonight matches only by number, or only by name and birth date. */
+  | 'possiblePassback'
   /** The ban and passback look-ups failed or were impossible. */
   | 'listsUnchecked'
   /** The log cannot be written, so it may lack an earlier admission of this document. */

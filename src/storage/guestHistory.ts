@@ -1,3 +1,4 @@
+import type { IdentityHashes } from '@/rules/identityHash';
 import type { NightKey } from '@/rules/night';
 import type { DenyReason } from '@/rules/verdict';
 
@@ -38,6 +39,19 @@ export async function loadGuestHistory(
       : null,
     earlierVisitCount: new Set(earlierVisits.map((visit) => visit.nightKey)).size,
   };
+}
+
+export async function hasAdmissionByNumberOrName(
+  executor: SqlExecutor,
+  { numberHash, nameHash }: IdentityHashes,
+  nightKey: NightKey,
+): Promise<boolean> {
+  const rows = await executor.selectRows(
+    `SELECT 1 FROM scan_records
+     WHERE night_key >= ? AND outcome = 'admitted' AND (number_hash = ? OR name_hash = ?) LIMIT 1`,
+    [nightKey, numberHash, nameHash],
+  );
+  return rows.length > 0;
 }
 
 /** Resolves to the latest scan time of any guest, or null for an empty log. */

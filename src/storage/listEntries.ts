@@ -1,14 +1,13 @@
+import type { IdentityHashes } from '@/rules/identityHash';
 import type { SqlValue } from '@/services';
 
 import type { SqlExecutor } from './database';
 
 export type ListName = 'ban' | 'vip';
 
-export interface ListEntry {
+export interface ListEntry extends IdentityHashes {
   id: string;
   list: ListName;
-  docHash: string;
-  nameHash: string | null;
   displayName: string;
   note: string;
   /** Epoch milliseconds. */
@@ -20,19 +19,20 @@ export interface ListEntryWithPhoto extends ListEntry {
   photoUri: string | null;
 }
 
-const ENTRY_COLUMNS = `id, list, doc_hash AS docHash, name_hash AS nameHash,
-  display_name AS displayName, note, created_at AS createdAt`;
+const ENTRY_COLUMNS = `id, list, doc_hash AS docHash, number_hash AS numberHash,
+  name_hash AS nameHash, display_name AS displayName, note, created_at AS createdAt`;
 
 /** Writes two tables, so `transaction` must be an open transaction. */
 export async function insertListEntry(
   transaction: SqlExecutor,
   entry: ListEntryWithPhoto,
 ): Promise<void> {
-  const { id, list, docHash, nameHash, displayName, note, createdAt, photoUri } = entry;
+  const { id, list, docHash, numberHash, nameHash, displayName, note, createdAt, photoUri } = entry;
   await transaction.execute(
-    `INSERT INTO list_entries (id, list, doc_hash, name_hash, display_name, note, created_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [id, list, docHash, nameHash, displayName, note, createdAt],
+    `INSERT INTO list_entries
+       (id, list, doc_hash, number_hash, name_hash, display_name, note, created_at)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, list, docHash, numberHash, nameHash, displayName, note, createdAt],
   );
   if (photoUri !== null) await saveEntryPhoto(transaction, id, photoUri);
 }
@@ -59,21 +59,24 @@ export function findEntryById(
   executor: SqlExecutor,
   id: string,
 ): Promise<ListEntryWithPhoto | null> {
-  return findEntry(executor, 'id = ?', id);
+  return findEntry(executor, 'id = ?', [id]);
 }
 
 export function findEntryByDocument(
   executor: SqlExecutor,
   docHash: string,
 ): Promise<ListEntryWithPhoto | null> {
-  return findEntry(executor, 'doc_hash = ?', docHash);
+  return findEntry(executor, 'doc_hash = ?', [docHash]);
 }
 
-export function findBanByName(
+export function findBanByNumberOrName(
   executor: SqlExecutor,
-  nameHash: string | null,
+  { numberHash, nameHash }: IdentityHashes,
 ): Promise<ListEntryWithPhoto | null> {
-  return findEntry(executor, "name_hash = ? AND list = 'ban'", nameHash);
+  return findEntry(executor, "(number_hash = ? OR name_hash = ?) AND list = 'ban'", [
+    numberHash,
+    nameHash,
+  ]);
 }
 
 export function saveEntryPhoto(
@@ -88,12 +91,12 @@ export function saveEntryPhoto(
 async function findEntry(
   executor: SqlExecutor,
   condition: string,
-  parameter: SqlValue,
+  parameters: SqlValue[],
 ): Promise<ListEntryWithPhoto | null> {
   const [entry] = await executor.selectRows<ListEntryWithPhoto>(
     `SELECT ${ENTRY_COLUMNS}, photo_uri AS photoUri
      FROM list_entries LEFT JOIN list_photos ON entry_id = id WHERE ${condition} LIMIT 1`,
-    [parameter],
+    parameters,
   );
   return entry ?? null;
 }

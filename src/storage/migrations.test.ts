@@ -40,10 +40,13 @@ describe('storage from version 1', () => {
     });
   });
 
-  test('still matches its ban by name', async () => {
-    const { record } = await scanDocument(context, { ...BANNED_GUEST, docNumber: 'X1' });
-    expect(record.flags).toEqual(['possibleBan']);
-  });
+  test.each([{ docNumber: 'X1' }, { dob: null }])(
+    'still finds a possible ban for %j',
+    async (overrides) => {
+      const { record } = await scanDocument(context, { ...BANNED_GUEST, ...overrides });
+      expect(record.flags).toEqual(['possibleBan']);
+    },
+  );
 
   test.each([
     ['2468', 'accepted'],

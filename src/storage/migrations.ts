@@ -11,6 +11,8 @@ const MIGRATIONS = [
     scanned_at INTEGER NOT NULL,
     local_hour INTEGER NOT NULL,
     doc_hash TEXT NOT NULL,
+    number_hash TEXT NOT NULL,
+    name_hash TEXT,
     kind TEXT NOT NULL,
     category TEXT NOT NULL,
     issuer TEXT NOT NULL,
@@ -32,11 +34,13 @@ const MIGRATIONS = [
     id TEXT PRIMARY KEY,
     list TEXT NOT NULL CHECK (list IN ('ban', 'vip')),
     doc_hash TEXT NOT NULL UNIQUE,
+    number_hash TEXT NOT NULL,
     name_hash TEXT,
     display_name TEXT NOT NULL,
     note TEXT NOT NULL,
     created_at INTEGER NOT NULL
   ) STRICT;
+  CREATE INDEX list_entries_by_number ON list_entries (number_hash);
   CREATE INDEX list_entries_by_name ON list_entries (name_hash);
 
   CREATE TABLE list_photos (

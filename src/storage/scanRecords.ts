@@ -1,4 +1,5 @@
 import type { DocumentCategory, DocumentKind } from '@/documents/document';
+import type { IdentityHashes } from '@/rules/identityHash';
 import type { NightKey } from '@/rules/night';
 import type { ScanCheck } from '@/rules/scanCheck';
 import type { DenyReason, ScanFlag, Verdict } from '@/rules/verdict';
@@ -10,14 +11,13 @@ export const LOG_PAGE_SIZE = 50;
 
 export type Outcome = 'admitted' | 'denied' | 'pending';
 
-export interface ScanRecord {
+export interface ScanRecord extends IdentityHashes {
   id: string;
   nightKey: NightKey;
   /** Epoch milliseconds. */
   scannedAt: number;
   /** The device's hour at the scan, which later zone changes must not move. */
   localHour: number;
-  docHash: string;
   kind: DocumentKind;
   category: DocumentCategory;
   issuer: string;
@@ -53,6 +53,8 @@ export function saveScanRecord(executor: SqlExecutor, record: ScanRecord): Promi
     scanned_at: record.scannedAt,
     local_hour: record.localHour,
     doc_hash: record.docHash,
+    number_hash: record.numberHash,
+    name_hash: record.nameHash,
     kind: record.kind,
     category: record.category,
     issuer: record.issuer,
@@ -103,7 +105,8 @@ async function selectScanRecords(
 ): Promise<ScanRecord[]> {
   const rows = await executor.selectRows<ScanRecordRow>(
     `SELECT id, night_key AS nightKey, scanned_at AS scannedAt, local_hour AS localHour,
-       doc_hash AS docHash, kind, category, issuer, age, age_limit AS ageLimit, initials, verdict,
+       doc_hash AS docHash, number_hash AS numberHash, name_hash AS nameHash,
+       kind, category, issuer, age, age_limit AS ageLimit, initials, verdict,
        outcome, deny_reason AS denyReason, chip_verified AS chipVerified, flags, checks
      FROM scan_records ${clauses}`,
     parameters,

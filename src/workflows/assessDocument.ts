@@ -4,7 +4,7 @@ import type { CheckStatus, ParsedDocument } from '@/documents/document';
 import { assessAge } from '@/rules/age';
 import { checkExpiry } from '@/rules/expiry';
 import { formatHolderName, getInitials } from '@/rules/holderName';
-import { computeDocumentHash, computeNameHash } from '@/rules/identityHash';
+import { computeIdentityHashes } from '@/rules/identityHash';
 import type { ScanCheck } from '@/rules/scanCheck';
 import { computeVerdict } from '@/rules/verdict';
 import type { ScanRecord } from '@/storage/scanRecords';
@@ -29,11 +29,9 @@ export async function assessDocument(
   document: ParsedDocument,
   chip: ChipResult | null,
 ): Promise<Scan> {
-  const docHash = await computeDocumentHash(computeKeyedHash, document);
-  const nameHash = await computeNameHash(computeKeyedHash, document);
-  const guestKeys = { docHash, nameHash, nightKey: identity.nightKey };
+  const hashes = await computeIdentityHashes(computeKeyedHash, document);
   // A failed look-up becomes the `listsUnchecked` flag, so that staff still see the age.
-  const guest = await lookUpGuest(database, guestKeys).catch(() => null);
+  const guest = await lookUpGuest(database, hashes, identity.nightKey).catch(() => null);
   const flags = listGuestFlags(guest);
 
   const now = services.getNow();
@@ -48,7 +46,7 @@ export async function assessDocument(
 
   const record: ScanRecord = {
     ...identity,
-    docHash,
+    ...hashes,
     kind: document.kind,
     category: document.category,
     issuer: document.issuer,
@@ -62,5 +60,5 @@ export async function assessDocument(
     flags,
     checks,
   };
-  return { document, record, nameHash, guest, chip };
+  return { document, record, guest, chip };
 }

@@ -16,21 +16,21 @@ export type Detection =
   | { type: 'unreadable' }
   | { type: 'document'; document: ParsedDocument };
 
-interface Sighting<Subject> {
+interface Observation<Subject> {
   subject: Subject;
-  seenAt: Date;
+  /** Null from a camera start until its first frame. */
+  seenAt: Date | null;
 }
 
 /** Turns the camera's stream of barcodes and text frames into one detection per document. */
 export class DocumentDetector {
   private mrzAttempt: { reader: MrzReader; startedAt: Date } | null = null;
-  private lastDocument: Sighting<ParsedDocument> | null = null;
-  private lastUnreadablePayload: Sighting<string> | null = null;
+  private lastDocument: Observation<ParsedDocument> | null = null;
+  private lastUnreadablePayload: Observation<string> | null = null;
   private hasUnreportedPayload = false;
   private hasSeenRepeat = false;
 
   addBarcode(payload: string, now: Date): Detection {
-    this.expireSightings(now);
     const document = parseAamva(payload, getLocalDate(now));
     if (document !== null) return this.reportDocument(document, now);
 
@@ -41,39 +41,36 @@ export class DocumentDetector {
   }
 
   addTextFrame(lines: string[], now: Date): Detection {
-    this.expireSightings(now);
     const reader = this.mrzAttempt?.reader ?? createMrzReader(getLocalDate(now));
     const result = reader.addFrame(lines);
-    if (result.status === 'confirmed') return this.reportDocument(result.document, now);
     if (result.status === 'pending' && (this.mrzAttempt === null || result.isNewDocument)) {
       this.mrzAttempt = { reader, startedAt: now };
     }
-    if (this.mrzAttempt === null) return this.endAttempt(this.hasUnreportedPayload);
-
+    const hasTimedOut = getElapsedMs(this.mrzAttempt?.startedAt ?? now, now) >= READ_TIMEOUT_MS;
+    const isFinal = result.status === 'confirmed' || hasTimedOut;
     const document = reader.getBestDocument();
-    const hasTimedOut = getElapsedMs(this.mrzAttempt.startedAt, now) >= READ_TIMEOUT_MS;
-    if (document !== null && (hasTimedOut || this.isRepeat(document))) {
+    if (document !== null && (isFinal || this.isRepeat(document))) {
       return this.reportDocument(document, now);
     }
+
+    // Only a frame without the subject shows that it has left, however slowly frames arrive.
+    this.lastDocument = expireObservation(this.lastDocument, now);
+    this.lastUnreadablePayload = expireObservation(this.lastUnreadablePayload, now);
+    if (this.mrzAttempt === null) return this.endAttempt(this.hasUnreportedPayload);
     return hasTimedOut ? this.endAttempt(result.status === 'pending') : this.describeView();
   }
 
-  /** Call when the camera starts. Time without a camera does not count as time out of view. */
-  restart(now: Date): void {
+  /** Call when the camera starts. Time without frames does not count as time out of view. */
+  restartDetection(): void {
     this.endAttempt(false);
     this.hasSeenRepeat = false;
-    if (this.lastDocument !== null) this.lastDocument.seenAt = now;
-    if (this.lastUnreadablePayload !== null) this.lastUnreadablePayload.seenAt = now;
+    if (this.lastDocument !== null) this.lastDocument.seenAt = null;
+    if (this.lastUnreadablePayload !== null) this.lastUnreadablePayload.seenAt = null;
   }
 
-  /** Returns the previous document until it has been out of view for `OUT_OF_VIEW_MS`. */
-  getLastDocument(): ParsedDocument | null {
-    return this.lastDocument?.subject ?? null;
-  }
-
-  private expireSightings(now: Date): void {
-    if (isOutOfView(this.lastDocument, now)) this.lastDocument = null;
-    if (isOutOfView(this.lastUnreadablePayload, now)) this.lastUnreadablePayload = null;
+  /** Lets the document in view be read again. */
+  clearLastDocument(): void {
+    this.lastDocument = null;
   }
 
   private isRepeat(document: ParsedDocument): boolean {
@@ -104,8 +101,14 @@ export class DocumentDetector {
   }
 }
 
-function isOutOfView(sighting: Sighting<unknown> | null, now: Date): boolean {
-  return sighting !== null && getElapsedMs(sighting.seenAt, now) >= OUT_OF_VIEW_MS;
+/** Returns null once the subject has been out of view for `OUT_OF_VIEW_MS`. */
+function expireObservation<Subject>(
+  observation: Observation<Subject> | null,
+  now: Date,
+): Observation<Subject> | null {
+  if (observation === null) return null;
+  const seenAt = observation.seenAt ?? now;
+  return getElapsedMs(seenAt, now) < OUT_OF_VIEW_MS ? { ...observation, seenAt } : null;
 }
 
 /** Absolute, so that a clock that moves back cannot suspend a timeout. */

@@ -69,6 +69,7 @@ test.each([
   ['vip', []],
 ])('the second document of a guest on the %s list has the flags %j', async (list, expected) => {
   await addGuestToList(context, await scanDocument(context), list, '');
+  context.setTime('2027-01-15T22:00:00-05:00');
   expect((await scanDocument(context, PASSPORT)).record.flags).toEqual(expected);
 });
 
@@ -78,6 +79,28 @@ test.each([
 ])('a failure of %s gives amber with the flag %s', async (failingStatements, flag) => {
   context.services.databaseFile.failingStatements = failingStatements;
   expect((await scanDocument(context)).record).toMatchObject({ verdict: 'amber', flags: [flag] });
+});
+
+describe.each([
+  ['a misread birth date', { dob: { ...buildExactDate('1999-06-19'), isReliable: false } }],
+  ['a misread number', { docNumber: 'D4827198' }],
+  ['the MRZ of an enhanced licence', { kind: 'td1', issuer: 'USA', docNumber: '900112233' }],
+])('when the first scan had %s', (_, overrides) => {
+  test('its ban makes the next scan a possible ban', async () => {
+    await addGuestToList(context, await scanDocument(context, overrides), 'ban', '');
+    expect((await scanDocument(context)).record.flags).toEqual(['possibleBan']);
+  });
+
+  test('its admission makes the next scan a possible passback', async () => {
+    await admitDocument(context, overrides);
+    expect((await scanDocument(context)).record.flags).toEqual(['possiblePassback']);
+  });
+});
+
+test('a twin of an admitted guest has no flag', async () => {
+  await admitDocument(context);
+  const { record } = await scanDocument(context, { givenName: 'MIA', docNumber: 'D4827194' });
+  expect(record.flags).toEqual([]);
 });
 
 test('a failed look-up leaves an under-age guest red', async () => {

@@ -13,7 +13,6 @@ export interface ChipResult extends ChipReport {
 export interface Scan {
   document: ParsedDocument;
   record: ScanRecord;
-  nameHash: string | null;
   /** Null when the look-up failed. */
   guest: GuestLookup | null;
   chip: ChipResult | null;

@@ -70,7 +70,7 @@ describe('6: after an admission', () => {
   test('the same ID is amber with PASSBACK until the cutoff', async () => {
     jest.setSystemTime(new Date('2027-01-09T05:59:00-05:00'));
 
-    await scanSpecimen(phone, SPECIMENS.adult);
+    await scanSpecimenAgain(phone, SPECIMENS.adult);
 
     expect(getVerdict()).toBe('amber');
     expect(screen.getByText('PASSBACK')).toBeVisible();
@@ -79,7 +79,7 @@ describe('6: after an admission', () => {
   test('the same ID has no banner after the cutoff', async () => {
     jest.setSystemTime(new Date('2027-01-09T06:00:00-05:00'));
 
-    await scanSpecimen(phone, SPECIMENS.adult);
+    await scanSpecimenAgain(phone, SPECIMENS.adult);
 
     expect(getVerdict()).toBe('green');
     expect(screen.queryByText('PASSBACK')).toBeNull();

@@ -39,6 +39,7 @@ export function listDoorStates(text: Messages): Record<string, ScreenState> {
     'result-check-digit': ['no-nfc', { scan: 'Passport, wrong check digit' }],
     'result-possible-ban': ['ready', { scan: 'Banned guest’s passport' }],
     'result-passback': ['ready', PASSPORT, result.admit, ADULT, common.close, PASSPORT],
+    'result-possible-passback': ['ready', ADULT, result.admit, { scan: 'First guest’s passport' }],
     'result-denied-earlier': [
       'ready',
       ADULT,

@@ -55,7 +55,7 @@ describe('after the clock moves back', () => {
 
   test('a document that had expired is not green', async () => {
     context.setTime('2026-11-01T22:00:00-05:00');
-    const overrides = { docNumber: 'A1', expiry: buildExactDate('2026-12-01') };
+    const overrides = { surname: 'OTHER', docNumber: 'A1', expiry: buildExactDate('2026-12-01') };
     expect((await scanDocument(context, overrides)).record.verdict).toBe('amber');
   });
 

@@ -90,7 +90,7 @@ export async function scanSpecimen(phone: TestPhone, specimen) {
 
 /** Waits until the previous document no longer counts as in view, then scans. */
 export async function scanSpecimenAgain(phone: TestPhone, specimen) {
-  await advanceTime(OUT_OF_VIEW_MS);
+  await advanceTime(FRAME_INTERVAL_MS + OUT_OF_VIEW_MS);
   await scanSpecimen(phone, specimen);
 }
 

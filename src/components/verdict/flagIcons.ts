@@ -8,6 +8,7 @@ export const FLAG_ICONS: Record<ScanFlag, { icon: IconName; iconColor: ColorRole
   possibleBan: { icon: 'ban', iconColor: 'caution' },
   vip: { icon: 'star', iconColor: 'vip' },
   passback: { icon: 'repeat', iconColor: 'caution' },
+  possiblePassback: { icon: 'repeat', iconColor: 'caution' },
   listsUnchecked: { icon: 'alert-circle', iconColor: 'caution' },
   writeFailed: { icon: 'alert-circle', iconColor: 'caution' },
 };

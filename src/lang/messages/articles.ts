@@ -26,7 +26,7 @@ const en = {
       },
       log: {
         heading: 'What a scan keeps',
-        body: 'The time, initials, age, issuer, document type, check results and your decision, with a keyed code that recognises the same ID again. Document numbers, birth dates, addresses and pictures of documents are never stored.',
+        body: 'The time, initials, age, issuer, document type, check results and your decision, with keyed codes that recognise the same ID or guest again. Document numbers, birth dates, addresses and pictures of documents are never stored.',
       },
       lists: {
         heading: 'What the lists keep',
@@ -91,7 +91,7 @@ const fr: typeof en = {
       },
       log: {
         heading: 'Ce qu’un scan conserve',
-        body: 'L’heure, les initiales, l’âge, l’émetteur, le type de pièce, les contrôles et votre décision, avec un code à clé qui reconnaît la même pièce. Les numéros, dates de naissance, adresses et images des documents ne sont jamais conservés.',
+        body: 'L’heure, les initiales, l’âge, l’émetteur, le type de pièce, les contrôles et votre décision, avec des codes à clé qui reconnaissent la même pièce ou personne. Les numéros, dates de naissance, adresses et images des documents ne sont jamais conservés.',
       },
       lists: {
         heading: 'Ce que les listes conservent',

@@ -1,7 +1,13 @@
 const en = {
   filters: { all: 'All', admitted: 'Admitted', denied: 'Denied' },
   outcomes: { admitted: 'Admitted', denied: 'Denied', pending: 'No decision' },
-  tags: { override: 'Override', passback: 'Passback', possibleBan: 'Possible ban', vip: 'VIP' },
+  tags: {
+    override: 'Override',
+    passback: 'Passback',
+    possiblePassback: 'Possible passback',
+    possibleBan: 'Possible ban',
+    vip: 'VIP',
+  },
   emptyTonight: 'No scans tonight.',
   emptyNight: 'No scans that night.',
   emptyMessage: (cutoffTime: string) =>
@@ -21,6 +27,7 @@ const fr: typeof en = {
   tags: {
     override: 'Dérogation',
     passback: 'Pièce repassée',
+    possiblePassback: 'Doublon possible',
     possibleBan: 'Interdit possible',
     vip: 'VIP',
   },

@@ -20,10 +20,14 @@ const en = {
     banned: { title: 'BANNED', detail: 'This document is on the ban list.' },
     possibleBan: {
       title: 'POSSIBLE BAN',
-      detail: 'Same name and birth date as a banned guest.',
+      detail: 'Same name and birth date, or same number, as a banned guest.',
     },
     vip: { title: 'VIP', detail: 'This document is on the VIP list.' },
     passback: { title: 'PASSBACK', detail: 'This ID had already been admitted that night.' },
+    possiblePassback: {
+      title: 'POSSIBLE PASSBACK',
+      detail: 'Same name and birth date, or same number, as a guest already admitted.',
+    },
     listsUnchecked: {
       title: 'LISTS NOT CHECKED',
       detail: 'The ban list and tonight’s log could not be read.',
@@ -77,10 +81,14 @@ const fr: typeof en = {
     banned: { title: 'INTERDIT', detail: 'Cette pièce figure sur la liste des interdits.' },
     possibleBan: {
       title: 'INTERDIT POSSIBLE',
-      detail: 'Mêmes nom et date de naissance qu’une personne interdite.',
+      detail: 'Même identité ou même numéro qu’une personne interdite.',
     },
     vip: { title: 'VIP', detail: 'Cette pièce figure sur la liste VIP.' },
     passback: { title: 'PIÈCE REPASSÉE', detail: 'Cette pièce avait déjà servi ce soir-là.' },
+    possiblePassback: {
+      title: 'DOUBLON POSSIBLE',
+      detail: 'Même identité ou même numéro qu’une personne déjà admise.',
+    },
     listsUnchecked: {
       title: 'LISTES NON VÉRIFIÉES',
       detail: 'La liste des interdits et le journal du soir n’ont pas pu être lus.',

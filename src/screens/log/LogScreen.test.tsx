@@ -8,6 +8,7 @@ import {
   pressControls,
   queryControl,
   scanSpecimen,
+  scanSpecimenAgain,
   SPECIMENS,
 } from '@tests/support/appDriver';
 import { createSeededPhone, createTestPhone } from '@tests/support/testPhone';
@@ -33,6 +34,19 @@ test('the end of the list loads the next page', async () => {
   await fireEvent(screen.getByTestId('log-list'), 'endReached');
   await advanceTime(0);
   expect(screen.getByTestId('log-list').props.data).toHaveLength(100);
+});
+
+test('an undecided green scan is red in its detail once the guest is banned', async () => {
+  const phone = await launchApp();
+  await scanSpecimen(phone, SPECIMENS.adult);
+  await pressControls('Close');
+  await scanSpecimenAgain(phone, SPECIMENS.adult);
+  await pressControls('Add to ban list', 'Ban and deny', 'Skip');
+  await navigateTo('/log');
+
+  await pressControls(/No decision/);
+
+  expect(queryControl('Hold to admit')).toBeVisible();
 });
 
 describe('with an admitted, a denied and an undecided guest', () => {

@@ -14,7 +14,9 @@ import { useMessages } from '@/contexts/LocalizationContext';
 import { useStorage } from '@/contexts/StorageContext';
 import { useDatabaseQuery } from '@/contexts/useDatabaseQuery';
 import { useWriteAction } from '@/contexts/useWriteAction';
+import type { NightKey } from '@/rules/night';
 import { findScanRecord, type ScanRecord } from '@/storage/scanRecords';
+import { refreshPendingRecord } from '@/workflows/lookUpGuest';
 import { ADMISSION, type Decision, recordDecision } from '@/workflows/recordDecision';
 
 import { RecordSummary } from './RecordSummary';
@@ -23,9 +25,17 @@ import { useDeleteRecord } from './useDeleteRecord';
 export function RecordDetailScreen(): ReactNode {
   const { log } = useMessages();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useDatabaseQuery(['record', id], (database) => findScanRecord(database, id));
+  const tonight = useTonight();
+  const query = useDatabaseQuery(['record', id, tonight], async (database) => {
+    const record = await findScanRecord(database, id);
+    return record && isDecidable(record, tonight) ? refreshPendingRecord(database, record) : record;
+  });
   if (!query.isSuccess) return <QueryFallback query={query} />;
   return query.data ? <RecordDetail record={query.data} /> : <MissingItem {...log.missing} />;
+}
+
+function isDecidable(record: ScanRecord, tonight: NightKey): boolean {
+  return record.outcome === 'pending' && record.nightKey === tonight;
 }
 
 function RecordDetail({ record }: { record: ScanRecord }): ReactNode {
@@ -34,7 +44,7 @@ function RecordDetail({ record }: { record: ScanRecord }): ReactNode {
   const runWrite = useWriteAction();
   const deleteRecord = useDeleteRecord(record.id, () => router.back());
   const [isDenying, setIsDenying] = useState(false);
-  const canDecide = useTonight() === record.nightKey && record.outcome === 'pending';
+  const canDecide = isDecidable(record, useTonight());
 
   function submitDecision(decision: Decision): void {
     runWrite(() => recordDecision(database, record, decision));

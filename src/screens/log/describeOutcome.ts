@@ -1,7 +1,7 @@
 import type { Messages } from '@/lang/catalog';
 import type { ScanRecord } from '@/storage/scanRecords';
 
-const TAGGED_FLAGS = ['vip', 'passback', 'possibleBan'] as const;
+const TAGGED_FLAGS = ['vip', 'passback', 'possiblePassback', 'possibleBan'] as const;
 
 /** For example `Denied · Underage` or `Admitted · Override`. */
 export function describeOutcome({ log, result }: Messages, record: ScanRecord): string {

@@ -33,8 +33,15 @@ test('a banned guest’s second document is an amber possible ban with the photo
 test('a passback names the time first seen', async () => {
   await admitGuests(phone, SPECIMENS.adult);
   jest.setSystemTime(new Date('2027-01-09T00:35:30-05:00'));
-  await scanSpecimen(phone, SPECIMENS.adult);
+  await scanSpecimenAgain(phone, SPECIMENS.adult);
   expect(screen.getByText('First seen at 11:30 PM, 1 h 5 min ago')).toBeVisible();
+});
+
+test('the second document of an admitted guest is an amber possible passback', async () => {
+  await admitGuests(phone, SPECIMENS.adult);
+  await scanSpecimen(phone, SPECIMENS.secondDocument);
+  expect(getVerdict()).toBe('amber');
+  expect(screen.getByText('POSSIBLE PASSBACK')).toBeVisible();
 });
 
 test('an earlier denial shows its time and reason without changing the colour', async () => {
@@ -48,7 +55,7 @@ test('an earlier denial shows its time and reason without changing the colour', 
 test('a repeat visit is noted', async () => {
   await admitGuests(phone, SPECIMENS.adult);
   jest.setSystemTime(new Date('2027-01-15T22:00:00-05:00'));
-  await scanSpecimen(phone, SPECIMENS.adult);
+  await scanSpecimenAgain(phone, SPECIMENS.adult);
   expect(screen.getByText('Admitted on 1 earlier night')).toBeVisible();
 });
 

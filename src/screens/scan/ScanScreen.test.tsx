@@ -48,6 +48,7 @@ describe('the live camera', () => {
   test.each([
     ['another tab', () => navigateTo('/log')],
     ['the background', () => setAppState('background')],
+    ['a system sheet', () => setAppState('inactive')],
     ['two idle minutes', () => advanceTime(120_000)],
   ])('%s stops the camera and keep-awake', async (_, leaveCamera) => {
     await leaveCamera();
@@ -73,6 +74,7 @@ describe('the live camera', () => {
     await admitGuests(phone, SPECIMENS.adult);
     await holdInView(phone, SPECIMENS.adult, 25);
     await pressControls('Same ID. Tap to scan again');
+    await advanceTime(200);
     expect(await readTable(phone, 'scan_records')).toHaveLength(2);
   });
 });

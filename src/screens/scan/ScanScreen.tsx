@@ -65,7 +65,7 @@ export function ScanScreen(): ReactNode {
         scanner.isLocked ? (
           <LimitState />
         ) : (
-          scanner.isPaused && <PausedState onResume={scanner.resume} />
+          scanner.isPaused && <PausedState onResume={scanner.resumeScanning} />
         )
       }
       header={<ScanHeader />}

@@ -16,7 +16,7 @@ interface Scanner extends Pick<ScanActions, 'isLocked' | 'openManualCheck' | 'un
   handleBarcode: (payload: string) => void;
   handleTextFrame: (lines: string[]) => void;
   scanAgain: () => void;
-  resume: () => void;
+  resumeScanning: () => void;
 }
 
 /** Feeds camera events to the detector, acts on its detections and pauses an idle camera. */
@@ -28,15 +28,15 @@ export function useScanner(isCameraAvailable: boolean): Scanner {
   const [isPaused, setIsPaused] = useState(false);
   const isRunning = isCameraAvailable && !isPaused && !actions.isLocked;
 
-  const resume = useCallback(() => {
+  const resumeScanning = useCallback(() => {
     setView('nothing');
     setIsPaused(false);
   }, []);
-  useFocusEffect(resume);
+  useFocusEffect(resumeScanning);
 
   useEffect(() => {
-    if (isRunning) detector.restart(getNow());
-  }, [detector, getNow, isRunning]);
+    if (isRunning) detector.restartDetection();
+  }, [detector, isRunning]);
 
   useEffect(() => {
     if (!isRunning || view !== 'nothing') return;
@@ -55,16 +55,13 @@ export function useScanner(isCameraAvailable: boolean): Scanner {
     isRunning,
     isPaused,
     view,
-    resume,
+    resumeScanning,
     handleBarcode: (payload) => {
       if (!isBusy()) handleDetection(detector.addBarcode(payload, getNow()));
     },
     handleTextFrame: (lines) => {
       if (!isBusy()) handleDetection(detector.addTextFrame(lines, getNow()));
     },
-    scanAgain: () => {
-      const document = detector.getLastDocument();
-      if (document !== null) openDocument(document);
-    },
+    scanAgain: () => detector.clearLastDocument(),
   };
 }
