@@ -14,7 +14,7 @@ import { revokeAuthorization } from '@/contexts/managerStore';
 import { closeScan } from '@/contexts/scanStore';
 import { selectNight } from '@/contexts/selectedNightStore';
 import { useServices } from '@/contexts/ServicesContext';
-import { RADII } from '@/theme';
+import { RADII, SIZES } from '@/theme';
 
 import { PinchZoom } from './PinchZoom';
 import { ScanHeader } from './ScanHeader';
@@ -71,7 +71,9 @@ export function ScanScreen(): ReactNode {
       header={<ScanHeader />}
       footer={
         <>
-          <UndoBar onUndo={scanner.undoLastDecision} />
+          <View style={scanner.isRunning && styles.undoSlot}>
+            <UndoBar onUndo={scanner.undoLastDecision} />
+          </View>
           <View style={layout.row}>
             <Button
               label={text.wontScan}
@@ -96,5 +98,7 @@ export function ScanScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Reserved, so that the guide does not move between guests.
+  undoSlot: { minHeight: SIZES.target },
   manualButton: { flexShrink: 1, borderRadius: RADII.sheet },
 });

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -31,8 +31,7 @@ export function UndoBar({ onUndo }: { onUndo: (decision: UndoableDecision) => vo
     }, [decision]),
   );
 
-  // The empty view keeps the guide from moving between guests.
-  if (decision === null) return <View style={styles.bar} />;
+  if (decision === null) return null;
 
   const { initials, age, outcome } = decision.decidedRecord;
   const action = decision.addedEntry
