@@ -1,14 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { layout } from '@/components/layout';
 import { MissingItem } from '@/components/MissingItem';
 import { QueryFallback } from '@/components/QueryFallback';
 import { StackScreen } from '@/components/StackScreen';
-import { DecisionButtons } from '@/components/verdict/DecisionButtons';
-import { DenyReasonSheet } from '@/components/verdict/DenyReasonSheet';
+import { DecisionControls } from '@/components/verdict/DecisionControls';
 import { useTonight } from '@/contexts/clockStore';
 import { useMessages } from '@/contexts/LocalizationContext';
 import { useStorage } from '@/contexts/StorageContext';
@@ -17,7 +14,7 @@ import { useWriteAction } from '@/contexts/useWriteAction';
 import type { NightKey } from '@/rules/night';
 import { findScanRecord, type ScanRecord } from '@/storage/scanRecords';
 import { refreshPendingRecord } from '@/workflows/lookUpGuest';
-import { ADMISSION, type Decision, recordDecision } from '@/workflows/recordDecision';
+import { type Decision, recordDecision } from '@/workflows/recordDecision';
 
 import { RecordSummary } from './RecordSummary';
 import { useDeleteRecord } from './useDeleteRecord';
@@ -43,7 +40,6 @@ function RecordDetail({ record }: { record: ScanRecord }): ReactNode {
   const { database } = useStorage();
   const runWrite = useWriteAction();
   const deleteRecord = useDeleteRecord(record.id, () => router.back());
-  const [isDenying, setIsDenying] = useState(false);
   const canDecide = isDecidable(record, useTonight());
 
   function submitDecision(decision: Decision): void {
@@ -51,30 +47,13 @@ function RecordDetail({ record }: { record: ScanRecord }): ReactNode {
   }
 
   return (
-    <>
-      <View aria-hidden={isDenying} style={layout.fill}>
-        <StackScreen
-          footer={
-            canDecide && (
-              <DecisionButtons
-                verdict={record.verdict}
-                onDeny={() => setIsDenying(true)}
-                onAdmit={() => submitDecision(ADMISSION)}
-              />
-            )
-          }
-        >
+    <DecisionControls assessment={record} onDecide={submitDecision}>
+      {(decisionButtons) => (
+        <StackScreen footer={canDecide && decisionButtons}>
           <RecordSummary record={record} />
           <Button label={log.deleteScan} variant="destructive" onPress={deleteRecord} />
         </StackScreen>
-      </View>
-      {isDenying && (
-        <DenyReasonSheet
-          assessment={record}
-          onDecide={submitDecision}
-          onClose={() => setIsDenying(false)}
-        />
       )}
-    </>
+    </DecisionControls>
   );
 }

@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { layout } from '@/components/layout';
 import { CheckList } from '@/components/verdict/CheckList';
-import { DecisionButtons } from '@/components/verdict/DecisionButtons';
-import { DenyReasonSheet } from '@/components/verdict/DenyReasonSheet';
+import { DecisionControls } from '@/components/verdict/DecisionControls';
 import { VerdictHero } from '@/components/verdict/VerdictHero';
 import { VerdictScreen } from '@/components/verdict/VerdictScreen';
 import { useMessages } from '@/contexts/LocalizationContext';
 import { closeScan, setLastDecision, useScanStore } from '@/contexts/scanStore';
 import { useStorage } from '@/contexts/StorageContext';
 import { useWriteAction } from '@/contexts/useWriteAction';
-import { ADMISSION, type Decision, recordDecision } from '@/workflows/recordDecision';
+import { type Decision, recordDecision } from '@/workflows/recordDecision';
 import type { Scan } from '@/workflows/scan';
 
 import { GuestBanners } from './GuestBanners';
@@ -33,7 +32,6 @@ function ScanResult({ scan }: { scan: Scan }): ReactNode {
   const { database } = useStorage();
   const runWrite = useWriteAction();
   const [acceptsTaps, setAcceptsTaps] = useState(false);
-  const [isDenying, setIsDenying] = useState(false);
   const { record } = scan;
 
   useEffect(() => {
@@ -50,39 +48,30 @@ function ScanResult({ scan }: { scan: Scan }): ReactNode {
 
   return (
     <View style={[layout.fill, !acceptsTaps && styles.ignoresTaps]}>
-      <View aria-hidden={isDenying} style={layout.fill}>
-        <VerdictScreen
-          verdict={record.verdict}
-          ageLimit={record.ageLimit}
-          title={result.categories[record.category]}
-          footer={
-            <>
-              <SecondaryActions scan={scan} />
-              <DecisionButtons
-                verdict={record.verdict}
-                onDeny={() => setIsDenying(true)}
-                onAdmit={() => submitDecision(ADMISSION)}
-              />
-            </>
-          }
-        >
-          <VerdictHero assessment={record} />
-          <GuestBanners scan={scan} />
-          <HolderDetails document={scan.document} />
-          <GuestNotes scan={scan} />
-          <CheckList checks={record.checks} ageLimit={record.ageLimit} />
-          <AppText variant="caption" color="secondary" isCentered>
-            {result.matchFace}
-          </AppText>
-        </VerdictScreen>
-      </View>
-      {isDenying && (
-        <DenyReasonSheet
-          assessment={record}
-          onDecide={submitDecision}
-          onClose={() => setIsDenying(false)}
-        />
-      )}
+      <DecisionControls assessment={record} onDecide={submitDecision}>
+        {(decisionButtons) => (
+          <VerdictScreen
+            verdict={record.verdict}
+            ageLimit={record.ageLimit}
+            title={result.categories[record.category]}
+            footer={
+              <>
+                <SecondaryActions scan={scan} />
+                {decisionButtons}
+              </>
+            }
+          >
+            <VerdictHero assessment={record} />
+            <GuestBanners scan={scan} />
+            <HolderDetails document={scan.document} />
+            <GuestNotes scan={scan} />
+            <CheckList checks={record.checks} ageLimit={record.ageLimit} />
+            <AppText variant="caption" color="secondary" isCentered>
+              {result.matchFace}
+            </AppText>
+          </VerdictScreen>
+        )}
+      </DecisionControls>
     </View>
   );
 }
