@@ -22,3 +22,14 @@ export function buildDocument(overrides = {}): ParsedDocument {
     ...overrides,
   };
 }
+
+/** The input of `buildAamvaPayload` for a valid licence. */
+export const LICENCE_FIELDS = {
+  issuer: 'CA',
+  givenName: 'WREN',
+  surname: 'ORR',
+  dob: '1990-03-12',
+  expiry: '2030-03-12',
+  issueDate: '2025-02-20',
+  docNumber: 'W7092301',
+};

@@ -1,20 +1,12 @@
 import { buildAamvaPayload } from '@dev/specimens/aamvaPayload';
+import { LICENCE_FIELDS } from '@tests/support/documents';
 
 import { parseAamva } from './parseAamva';
 
 const TODAY = '2027-01-08';
-const FIELDS = {
-  issuer: 'CA',
-  givenName: 'WREN',
-  surname: 'ORR',
-  dob: '1990-03-12',
-  expiry: '2030-03-12',
-  issueDate: '2025-02-20',
-  docNumber: 'W7092301',
-};
 
 function buildPayload(fields = {}) {
-  return buildAamvaPayload({ ...FIELDS, ...fields });
+  return buildAamvaPayload({ ...LICENCE_FIELDS, ...fields });
 }
 
 function getStatus(checkId, payload) {

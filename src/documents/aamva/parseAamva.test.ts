@@ -1,17 +1,9 @@
 import { buildAamvaPayload } from '@dev/specimens/aamvaPayload';
+import { LICENCE_FIELDS } from '@tests/support/documents';
 
 import { parseAamva } from './parseAamva';
 
 const TODAY = '2027-01-08';
-const FIELDS = {
-  issuer: 'CA',
-  givenName: 'WREN',
-  surname: 'ORR',
-  dob: '1990-03-12',
-  expiry: '2030-03-12',
-  issueDate: '2025-02-20',
-  docNumber: 'W7092301',
-};
 const PAYLOAD =
   '@\n\u001e\rANSI 636014090002DL00410102ZC01430009DLDAQW7092301\nDCSTREVANE\nDACMILOS\nDADUNA\n' +
   'DBD03052024\nDBB03261973\nDBA03262029\nDBC1\nDAJCA\nDCGUSA\rZCZCAGRN\r';
@@ -36,7 +28,7 @@ const DOCUMENT = {
 };
 
 function parseSpecimen(fields) {
-  return parseAamva(buildAamvaPayload({ ...FIELDS, ...fields }), TODAY);
+  return parseAamva(buildAamvaPayload({ ...LICENCE_FIELDS, ...fields }), TODAY);
 }
 
 test('reads a California licence', () => {
